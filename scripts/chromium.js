@@ -7,6 +7,7 @@ const NO_BACKGROUND_NETWORKING_FLAGS = [
   '--disable-background-networking',
   '--disable-component-update',
   '--disable-domain-reliability',
+  '--disable-quic',
   '--disable-sync',
   '--no-pings',
 ];
