@@ -14,15 +14,15 @@ const NO_BACKGROUND_NETWORKING_FLAGS = [
 
 /** @returns {string} */
 function findChromiumExecutable() {
-  const { CHROMIUM_PATH, PATH = '' } = process.env;
-  if (CHROMIUM_PATH) {
-    if (!fs.existsSync(CHROMIUM_PATH)) {
-      throw new Error(`CHROMIUM_PATH is "${CHROMIUM_PATH}", which does not exist.`);
+  const configuredPath = process.env.CHROMIUM_PATH;
+  if (configuredPath) {
+    if (!fs.existsSync(configuredPath)) {
+      throw new Error(`CHROMIUM_PATH is "${configuredPath}", which does not exist.`);
     }
-    return CHROMIUM_PATH;
+    return configuredPath;
   }
 
-  const directories = PATH.split(path.delimiter);
+  const directories = (process.env.PATH ?? '').split(path.delimiter);
   const executablePath = EXECUTABLE_NAMES.flatMap((name) =>
     directories.map((directory) => path.join(directory, name)),
   ).find((candidatePath) => fs.existsSync(candidatePath));
