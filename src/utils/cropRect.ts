@@ -1,6 +1,6 @@
 import { FRAME_ASPECT_RATIO, MAX_FRAME_SCALE, MIN_FRAME_SCALE } from '../constants/photo';
 import type { Rect, Size } from '../types/geometry';
-import type { PhotoFraming } from '../types/photo';
+import type { PhotoFraming, StoredPhoto } from '../types/photo';
 import { clampNumber } from './number';
 
 /** Returns the largest size with `aspectRatio` that fits in `bounds`. */
@@ -33,5 +33,18 @@ export function computeCropRect(photoSize: Size, framing: PhotoFraming, aspectRa
     y: frameY + (frame.height - height) / 2,
     width,
     height,
+  };
+}
+
+export function getPhotoSize({ photoWidth, photoHeight }: StoredPhoto): Size {
+  return { width: photoWidth, height: photoHeight };
+}
+
+/** Scales `size` down, never up, to at most `maxDimension` whole pixels on its long side. */
+export function limitSize({ width, height }: Size, maxDimension: number): Size {
+  const scale = Math.min(1, maxDimension / Math.max(width, height));
+  return {
+    width: Math.max(1, Math.round(width * scale)),
+    height: Math.max(1, Math.round(height * scale)),
   };
 }

@@ -1,14 +1,12 @@
 import { CalendarDate, parseDate } from '@internationalized/date';
 
 import { MAX_DATE, MIN_DATE } from '../constants/limits';
-import type { DateParts, LocalDate } from '../types/date';
+import { DAY_MS, MINUTE_MS } from '../constants/time';
+import type { DateParts, LocalDate, LocalTime } from '../types/date';
+import type { Clock } from '../types/device';
 import { memoizeByKey } from './memoize';
 
-const MINUTE_MS = 60_000;
-const MINUTES_PER_DAY = 24 * 60;
-const DAY_MS = MINUTES_PER_DAY * MINUTE_MS;
-
-const getZonedFormatter = memoizeByKey(
+const getDateFormatter = memoizeByKey(
   (timeZone: string) =>
     new Intl.DateTimeFormat('en-US', {
       timeZone,
@@ -18,28 +16,58 @@ const getZonedFormatter = memoizeByKey(
     }),
 );
 
+// en-GB formats a time as HH:MM on the 24-hour clock.
+const getTimeFormatter = memoizeByKey(
+  (timeZone: string) =>
+    new Intl.DateTimeFormat('en-GB', { timeZone, hour: '2-digit', minute: '2-digit' }),
+);
+
 export function getLocalDate(epochMs: number, timeZone: string): LocalDate {
-  const [month, day, year] = getZonedFormatter(timeZone).format(epochMs).split('/');
+  const [month, day, year] = getDateFormatter(timeZone).format(epochMs).split('/');
   return `${year}-${month}-${day}`;
 }
 
+export function getLocalTime(epochMs: number, timeZone: string): LocalTime {
+  return getTimeFormatter(timeZone).format(epochMs);
+}
+
 /**
- * Returns the first instant of the next local date. A binary search over whole minutes finds it on
- * 23-hour and 25-hour days too, and where a daylight-saving change skips 00:00.
+ * Returns the instant at which clocks in `timeZone` reach `time` on `date`. A binary search over
+ * whole minutes also finds it where a daylight-saving change skips `time`.
  */
-export function getNextMidnight(epochMs: number, timeZone: string): number {
-  const today = getLocalDate(epochMs, timeZone);
-  let lowerMinute = Math.floor(epochMs / MINUTE_MS);
-  let upperMinute = lowerMinute + 2 * MINUTES_PER_DAY;
+export function getZonedInstant(date: LocalDate, time: LocalTime, timeZone: string): number {
+  function hasReachedTime(epochMs: number): boolean {
+    const localDate = getLocalDate(epochMs, timeZone);
+    return localDate === date ? getLocalTime(epochMs, timeZone) >= time : localDate > date;
+  }
+
+  // Every UTC offset is less than one day.
+  const utcEpochMs = Date.parse(`${date}T${time}Z`);
+  let lowerMinute = (utcEpochMs - DAY_MS) / MINUTE_MS;
+  let upperMinute = (utcEpochMs + DAY_MS) / MINUTE_MS;
   while (upperMinute - lowerMinute > 1) {
     const middleMinute = Math.floor((lowerMinute + upperMinute) / 2);
-    if (getLocalDate(middleMinute * MINUTE_MS, timeZone) > today) {
+    if (hasReachedTime(middleMinute * MINUTE_MS)) {
       upperMinute = middleMinute;
     } else {
       lowerMinute = middleMinute;
     }
   }
   return upperMinute * MINUTE_MS;
+}
+
+/** Returns the first instant of the next local date. */
+export function getNextMidnight(epochMs: number, timeZone: string): number {
+  return getZonedInstant(addDays(getLocalDate(epochMs, timeZone), 1), '00:00', timeZone);
+}
+
+export function getToday(clock: Clock): LocalDate {
+  return getLocalDate(clock.getEpochMs(), clock.getTimeZone());
+}
+
+/** Returns the current instant as an ISO string. */
+export function getTimestamp(clock: Clock): string {
+  return new Date(clock.getEpochMs()).toISOString();
 }
 
 /** Returns the number of days from 1970-01-01 to `date`. */
@@ -89,4 +117,8 @@ export function isSupportedDate(text: string): boolean {
 export function clampToSupportedDates(date: LocalDate): LocalDate {
   if (date < MIN_DATE) return MIN_DATE;
   return date > MAX_DATE ? MAX_DATE : date;
+}
+
+export function getMonthStart(date: LocalDate): LocalDate {
+  return `${date.slice(0, 7)}-01`;
 }
