@@ -1,0 +1,50 @@
+import { useState, type ReactElement } from 'react';
+
+import { useCountText } from '../../hooks/useCountText';
+import type { DDayForm } from '../../hooks/useDDayForm';
+import { useTranslator } from '../../hooks/useTranslator';
+import { formatDate, formatLunarDate } from '../../i18n/formatDate';
+import { Icon } from '../common/Icon';
+import { formatRowLabel, RowContent } from '../common/RowContent';
+import { Section } from '../common/Section';
+import { Touchable } from '../common/Touchable';
+import { DatePickerCard } from '../picker/DatePickerCard';
+
+export function DateField({ form: { draft, changeDraft } }: { form: DDayForm }): ReactElement {
+  const translator = useTranslator();
+  const { language, t } = translator;
+  const count = useCountText(draft);
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const texts = {
+    label: formatDate(draft.date, 'mediumWithWeekday', language),
+    description: formatLunarDate(draft.date, draft.calendarSystem, translator) ?? undefined,
+  };
+
+  return (
+    <>
+      <Section title={t('editor.date')}>
+        <Touchable
+          accessibilityLabel={`${t('editor.date')}, ${formatRowLabel({ ...texts, value: count.spokenLabel })}`}
+          onPress={() => setIsPickerOpen(true)}
+        >
+          <RowContent
+            {...texts}
+            iconName="calendar-outline"
+            value={count.label}
+            accessory={<Icon name="chevron-forward" size={18} />}
+          />
+        </Touchable>
+      </Section>
+      {isPickerOpen && (
+        <DatePickerCard
+          title={t('editor.date')}
+          initialDate={draft.date}
+          calendarSystem={draft.calendarSystem}
+          precision="day"
+          onConfirm={(date) => changeDraft({ date })}
+          onClose={() => setIsPickerOpen(false)}
+        />
+      )}
+    </>
+  );
+}

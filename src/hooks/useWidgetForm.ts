@@ -1,0 +1,51 @@
+import { useState } from 'react';
+
+import { DEFAULT_WIDGET_STYLE } from '../constants/widget';
+import { useServices } from '../contexts/ServicesContext';
+import { findWidgetDraft } from '../services/widgets/widgetConfigs';
+import type { WidgetDraft } from '../types/widget';
+import { hasDifferentFields } from '../utils/ddayDraft';
+import { useSortedDDays } from './useSortedDDays';
+import { useWriteErrorHandler } from './useWrite';
+
+export interface WidgetForm {
+  draft: WidgetDraft;
+  hasChanges: boolean;
+  canSubmit: boolean;
+  changeDraft(changes: Partial<WidgetDraft>): void;
+  /** Disables the form and calls `onSubmit`. Reports a rejection and enables the form again. */
+  submitDraft(onSubmit: (draft: WidgetDraft) => Promise<void>): void;
+}
+
+/** A widget without a D-day starts with `ddayId`, else with the first in the list. */
+export function useWidgetForm(widgetId?: string, ddayId?: string): WidgetForm {
+  const services = useServices();
+  const ddays = useSortedDDays();
+  const handleWriteError = useWriteErrorHandler();
+  const [storedDraft] = useState(() =>
+    widgetId === undefined ? null : findWidgetDraft(services, widgetId),
+  );
+  const [changes, setChanges] = useState<Partial<WidgetDraft>>({});
+  const [isSubmitted, setIsSubmitted] = useState(false);
+
+  const baseDraft = {
+    ...DEFAULT_WIDGET_STYLE,
+    ...storedDraft,
+    ddayId: storedDraft?.ddayId ?? ddayId ?? ddays.at(0)?.id ?? null,
+  };
+  const draft = { ...baseDraft, ...changes };
+  return {
+    draft,
+    hasChanges: !isSubmitted && hasDifferentFields(baseDraft, changes),
+    canSubmit: !isSubmitted && draft.ddayId !== null,
+    changeDraft: (newChanges) =>
+      setChanges((previousChanges) => ({ ...previousChanges, ...newChanges })),
+    submitDraft: (onSubmit) => {
+      setIsSubmitted(true);
+      onSubmit(draft).catch((error: unknown) => {
+        handleWriteError(error);
+        setIsSubmitted(false);
+      });
+    },
+  };
+}
