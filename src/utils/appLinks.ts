@@ -20,6 +20,6 @@ export function parseAppLink(linkUri: string): AppLink | null {
   if (!linkUri.startsWith(ROOT_LINK)) return null;
   const [resource, id] = linkUri.slice(ROOT_LINK.length).split('/');
   if (resource === 'dday' && id) return { screen: 'Detail', ddayId: id };
-  if (resource === 'widget') return { screen: 'WidgetEditor', widgetId: id || undefined };
-  return null;
+  if (resource !== 'widget') return null;
+  return id ? { screen: 'WidgetEditor', widgetId: id } : { screen: 'WidgetEditor' };
 }

@@ -8,6 +8,8 @@ const LINE_HEIGHT_RATIO = 1.4;
 const TITLE_SIZE_RATIO = 0.55;
 /** In photo-top, the largest fraction of the widget's height that the text may take. */
 const MAX_TEXT_HEIGHT_RATIO = 0.5;
+/** A shorter widget shows text only, because a photo would shrink the text below its minimum size. */
+const MIN_HEIGHT_WITH_PHOTO = 72;
 const PANEL_PADDING = 6;
 /** The panel is as wide as the larger of these: a multiple of the text size, a fraction of the widget. */
 const PANEL_WIDTH_PER_TEXT_SIZE = 4.5;
@@ -21,15 +23,23 @@ interface TextMetrics {
 
 type TextLayout = Pick<WidgetLayout, 'titleRect' | 'titleFontSize' | 'countRect' | 'countFontSize'>;
 
-/** `textSize` is the count's font size. Both lines shrink together to fit `maxHeight`. */
+/**
+ * `textSize` is the count's font size. Both lines shrink to fit `maxHeight`; the title goes below
+ * MIN_WIDGET_TEXT_SIZE only when the count does too.
+ */
 function computeTextMetrics(textSize: number, maxHeight: number): TextMetrics {
-  const titleSize = Math.max(MIN_WIDGET_TEXT_SIZE, textSize * TITLE_SIZE_RATIO);
-  const naturalHeight = (titleSize + textSize) * LINE_HEIGHT_RATIO;
-  const scale = Math.min(1, maxHeight / naturalHeight);
+  const maxFontSizeSum = maxHeight / LINE_HEIGHT_RATIO;
+  const minTitleFontSize = Math.min(MIN_WIDGET_TEXT_SIZE, maxFontSizeSum / 2);
+  const countFontSize = Math.min(
+    textSize,
+    maxFontSizeSum / (1 + TITLE_SIZE_RATIO),
+    maxFontSizeSum - minTitleFontSize,
+  );
+  const titleFontSize = Math.max(minTitleFontSize, countFontSize * TITLE_SIZE_RATIO);
   return {
-    titleFontSize: titleSize * scale,
-    countFontSize: textSize * scale,
-    height: naturalHeight * scale,
+    titleFontSize,
+    countFontSize,
+    height: (titleFontSize + countFontSize) * LINE_HEIGHT_RATIO,
   };
 }
 
@@ -128,7 +138,8 @@ export function computeWidgetLayout(
   style: WidgetStyle,
   hasPhoto: boolean,
 ): WidgetLayout {
-  return hasPhoto && style.layout === 'textOnPhoto'
+  const isPhotoShown = hasPhoto && size.height >= MIN_HEIGHT_WITH_PHOTO;
+  return isPhotoShown && style.layout === 'textOnPhoto'
     ? computeTextOnPhotoLayout(size, style)
-    : computeStackedLayout(size, style.textSize, hasPhoto);
+    : computeStackedLayout(size, style.textSize, isPhotoShown);
 }

@@ -20,6 +20,7 @@ export function handleWidgetTask(
         adoptPendingWidget(services, widgetId),
       );
     }
-    return refreshWidgets(services, widgetId);
+    // Android sends one WIDGET_UPDATE for each widget.
+    return refreshWidgets(services, widgetAction === 'WIDGET_UPDATE' ? widgetId : undefined);
   });
 }

@@ -22,9 +22,10 @@ async function reconcileInstances(
   const instances = await host.listInstances();
   for (const { widgetId } of configs) {
     if (!instances.some((instance) => instance.widgetId === widgetId)) {
-      await runOptionalTask(services, 'deleteWidgetConfig', () =>
-        deleteWidgetConfig(services.database, widgetId),
-      );
+      await runOptionalTask(services, 'deleteWidgetConfig', () => {
+        deleteWidgetConfig(services.database, widgetId);
+        services.widgetListeners.forEach((listener) => listener());
+      });
     }
   }
   return instances;

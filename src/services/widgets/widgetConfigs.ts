@@ -24,7 +24,11 @@ const PENDING_WIDGET_LIFETIME_MS = 10 * MINUTE_MS;
 function writeConfig({ database, clock }: AppServices, widgetId: string, draft: WidgetDraft): void {
   // The D-day may have been deleted since the draft was made.
   const ddayId = findDDay(database, draft.ddayId)?.id ?? null;
-  upsertWidgetConfig(database, { ...draft, ddayId, widgetId, updatedAt: getTimestamp(clock) });
+  database.runTransaction(() => {
+    // A widget without a row starts from the pending draft, so its first write consumes that draft.
+    if (!findWidgetConfig(database, widgetId)) deletePendingDraft(database, 'widget');
+    upsertWidgetConfig(database, { ...draft, ddayId, widgetId, updatedAt: getTimestamp(clock) });
+  });
 }
 
 /** Returns the saved configuration of `widgetId`, else the draft that waits for a new Android widget. */
@@ -44,7 +48,7 @@ export async function saveWidget(
   draft: WidgetDraft,
 ): Promise<void> {
   writeConfig(services, widgetId, draft);
-  await refreshWidgets(services, widgetId);
+  await refreshWidgets(services);
 }
 
 /**
@@ -52,26 +56,28 @@ export async function saveWidget(
  * and to false when the user has to add it from the home screen.
  */
 export async function createWidget(services: AppServices, draft: WidgetDraft): Promise<boolean> {
-  const { database, clock, widgetHost } = services;
+  const { database, clock, widgetHost, logError } = services;
   if (widgetHost.platform === 'ios') {
     await saveWidget(services, nanoid(), draft);
     return false;
   }
   // Android assigns the id only after the user confirms; `adoptPendingWidget` then saves the draft.
   writePendingDraft(database, 'widget', draft, clock.getEpochMs() + PENDING_WIDGET_LIFETIME_MS);
-  return widgetHost.requestPin();
+  try {
+    return await widgetHost.requestPin();
+  } catch (error) {
+    logError('requestPin failed', error);
+    return false;
+  }
 }
 
 /** Gives the pending draft, if there is one, to the Android widget that was just added. */
 export function adoptPendingWidget(services: AppServices, widgetId: string): void {
-  services.database.runTransaction(() => {
-    const draft = findWidgetDraft(services, widgetId);
-    if (draft) writeConfig(services, widgetId, draft);
-    deletePendingDraft(services.database, 'widget');
-  });
+  const draft = findWidgetDraft(services, widgetId);
+  if (draft) writeConfig(services, widgetId, draft);
 }
 
 export async function deleteWidget(services: AppServices, widgetId: string): Promise<void> {
   deleteWidgetConfig(services.database, widgetId);
-  await refreshWidgets(services, widgetId);
+  await refreshWidgets(services);
 }

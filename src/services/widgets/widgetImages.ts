@@ -3,6 +3,8 @@ import type { WidgetContent } from '../../types/widget';
 import type { WidgetImage } from '../../types/widgetHost';
 import { computeCropRect, getPhotoSize, limitSize } from '../../utils/cropRect';
 import type { AppServices } from '../appServices';
+import { findDDay } from '../database/ddayRepository';
+import { listWidgetConfigs } from '../database/widgetRepository';
 import { createWidgetContent, type WidgetEnvironment, type WidgetSource } from './widgetContent';
 
 const PIXELS_PER_POINT = 3;
@@ -12,6 +14,10 @@ const MAX_IMAGE_DIMENSION = 800;
 export interface PreparedWidget {
   content: WidgetContent;
   imageFileName: string | null;
+}
+
+function createFileNamePrefix(photoUri: string): string {
+  return `${photoUri.replace(/[/.]/g, '_')}_`;
 }
 
 function describeImage({ photo, layout: { photoRect } }: WidgetContent): WidgetImage | null {
@@ -26,12 +32,9 @@ function describeImage({ photo, layout: { photoRect } }: WidgetContent): WidgetI
   const displayedDimension = Math.max(photoRect.width, photoRect.height) * PIXELS_PER_POINT;
   const outputSize = limitSize(cropRect, Math.min(displayedDimension, MAX_IMAGE_DIMENSION));
   // The name holds every input, so an existing file with this name is always up to date.
-  const nameParts = [
-    photo.photoUri.replace(/[/.]/g, '_'),
-    ...Object.values(cropRect),
-    outputSize.width,
-  ];
-  return { fileName: `${nameParts.join('_')}.jpg`, photoUri: photo.photoUri, cropRect, outputSize };
+  const geometry = [...Object.values(cropRect), outputSize.width].join('_');
+  const fileName = `${createFileNamePrefix(photo.photoUri)}${geometry}.jpg`;
+  return { fileName, photoUri: photo.photoUri, cropRect, outputSize };
 }
 
 /**
@@ -70,4 +73,16 @@ export function deleteUnusedImages(
   for (const fileName of widgetImageStorage.listFileNames()) {
     if (!usedFileNames.includes(fileName)) widgetImageStorage.deleteImage(fileName);
   }
+}
+
+/** Deletes the images of each photo that no widget's D-day has. It makes no call to the widget host. */
+export function deleteImagesOfUnusedPhotos(services: AppServices): void {
+  const { database, widgetImageStorage } = services;
+  const usedPrefixes = listWidgetConfigs(database)
+    .flatMap(({ ddayId }) => findDDay(database, ddayId)?.photoUri ?? [])
+    .map(createFileNamePrefix);
+  const usedFileNames = widgetImageStorage
+    .listFileNames()
+    .filter((fileName) => usedPrefixes.some((prefix) => fileName.startsWith(prefix)));
+  deleteUnusedImages(services, usedFileNames);
 }
