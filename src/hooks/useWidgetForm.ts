@@ -1,10 +1,11 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 
 import { DEFAULT_WIDGET_STYLE } from '../constants/widget';
 import { useServices } from '../contexts/ServicesContext';
 import { findWidgetDraft } from '../services/widgets/widgetConfigs';
 import type { WidgetDraft } from '../types/widget';
 import { hasDifferentFields } from '../utils/ddayDraft';
+import { useDDay } from './useAppStore';
 import { useSortedDDays } from './useSortedDDays';
 import { useWriteErrorHandler } from './useWrite';
 
@@ -25,13 +26,22 @@ export function useWidgetForm(widgetId?: string, ddayId?: string): WidgetForm {
   const [storedDraft] = useState(() =>
     widgetId === undefined ? null : findWidgetDraft(services, widgetId),
   );
+  // The D-day of a pending draft may have been deleted.
+  const storedDDay = useDDay(storedDraft?.ddayId ?? null);
   const [changes, setChanges] = useState<Partial<WidgetDraft>>({});
   const [isSubmitted, setIsSubmitted] = useState(false);
+  // A second tap can arrive before the render that disables Save.
+  const isSubmittedRef = useRef(false);
+
+  function updateIsSubmitted(value: boolean): void {
+    isSubmittedRef.current = value;
+    setIsSubmitted(value);
+  }
 
   const baseDraft = {
     ...DEFAULT_WIDGET_STYLE,
     ...storedDraft,
-    ddayId: storedDraft?.ddayId ?? ddayId ?? ddays.at(0)?.id ?? null,
+    ddayId: storedDDay?.id ?? ddayId ?? ddays.at(0)?.id ?? null,
   };
   const draft = { ...baseDraft, ...changes };
   return {
@@ -41,10 +51,11 @@ export function useWidgetForm(widgetId?: string, ddayId?: string): WidgetForm {
     changeDraft: (newChanges) =>
       setChanges((previousChanges) => ({ ...previousChanges, ...newChanges })),
     submitDraft: (onSubmit) => {
-      setIsSubmitted(true);
+      if (isSubmittedRef.current) return;
+      updateIsSubmitted(true);
       onSubmit(draft).catch((error: unknown) => {
         handleWriteError(error);
-        setIsSubmitted(false);
+        updateIsSubmitted(false);
       });
     },
   };

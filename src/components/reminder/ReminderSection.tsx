@@ -29,8 +29,10 @@ export function ReminderSection({ form }: { form: DDayForm }): ReactElement {
 
   function changeMilestoneSwitch(remindOnMilestones: boolean): void {
     changeDraft({ remindOnMilestones });
+    if (!remindOnMilestones) return;
     // Without an offset the switch would have no effect.
-    if (remindOnMilestones && draft.reminderOffsets.length === 0) toggleOffset(0);
+    if (draft.reminderOffsets.length === 0) changeDraft({ reminderOffsets: [0] });
+    access.requestPermission();
   }
 
   return (

@@ -1,12 +1,10 @@
 import type { ReactElement } from 'react';
 
-import { useServices } from '../../contexts/ServicesContext';
-import { useSettings } from '../../hooks/useAppStore';
+import { useNextReminderDate } from '../../hooks/useNextReminderDate';
 import type { NotificationAccess } from '../../hooks/useNotificationPermission';
 import { useReminderTimeText } from '../../hooks/useReminderTimeText';
 import { useTranslator } from '../../hooks/useTranslator';
 import { formatDate } from '../../i18n/formatDate';
-import { findNextReminderDate } from '../../services/reminders/nextReminder';
 import type { ReminderSubject } from '../../utils/reminderPlan';
 import { InfoRow } from '../common/InfoRow';
 import { PermissionNotice } from './PermissionNotice';
@@ -20,7 +18,7 @@ interface ReminderStatusProps {
 export function ReminderStatus({ dday, access }: ReminderStatusProps): ReactElement {
   const { language, t } = useTranslator();
   const time = useReminderTimeText();
-  const nextDate = findNextReminderDate(useServices(), dday, useSettings());
+  const nextDate = useNextReminderDate(dday);
 
   if (dday.reminderOffsets.length > 0 && access.isDenied)
     return <PermissionNotice access={access} />;

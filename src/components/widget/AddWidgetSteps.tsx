@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -8,9 +9,13 @@ import { AppText } from '../common/AppText';
 import { ModalCard } from '../common/ModalCard';
 import { ScrollContent } from '../common/ScrollContent';
 
-export function AddWidgetSteps({ onClose }: { onClose(): void }): ReactElement {
+export function AddWidgetSteps({ onClose }: { onClose(): void }): ReactElement | null {
   const { platform } = useServices();
   const { t } = useTranslator();
+  const isFocused = useIsFocused();
+  // A tap on the widget that the user has just added pushes Detail, which the modal would cover.
+  if (!isFocused) return null;
+
   const steps = [
     t('widget.steps.hold'),
     t(`widget.steps.${platform}.find`),
