@@ -1,7 +1,8 @@
-import { strToU8, unzipSync, zipSync } from 'fflate';
+import { strToU8, zipSync } from 'fflate';
 
-import type { ArchiveEntry, BackupFiles } from '../../src/types/backup';
+import type { BackupFiles } from '../../src/types/backup';
 import type { FileStore } from './fileStore';
+import { extractZipEntries, listZipEntries } from './zipReader';
 
 /** Stands in for the system's file picker, share sheet and directory picker. */
 export interface FileExchange {
@@ -20,7 +21,6 @@ function normalizeEntryName(entryName: string): string {
   return entryName.replaceAll('\\', '/');
 }
 
-/** Unlike the phone's ZIP library, fflate verifies no checksum and does not report encryption. */
 export function createFakeBackupFiles(fileStore: FileStore, exchange: FileExchange): BackupFiles {
   const readFile = (path: string): Uint8Array => fileStore.readFile(resolvePath(path));
   const writeFile = (path: string, bytes: Uint8Array): void =>
@@ -46,29 +46,19 @@ export function createFakeBackupFiles(fileStore: FileStore, exchange: FileExchan
         .map((path) => [path.slice(directory.length + 1), fileStore.readFile(path)]);
       writeFile(archivePath, zipSync(Object.fromEntries(entries), { level: 1 }));
     },
-    listArchiveEntries: async (archivePath) => {
-      const entries: ArchiveEntry[] = [];
-      unzipSync(readFile(archivePath), {
-        filter: ({ name, originalSize }) => {
+    listArchiveEntries: async (archivePath) =>
+      listZipEntries(readFile(archivePath))
+        .map(({ name, originalSize, isEncrypted }) => {
           const path = normalizeEntryName(name);
-          if (!path.endsWith('/'))
-            entries.push({
-              path,
-              extractedPath: path,
-              byteCount: originalSize,
-              isEncrypted: false,
-            });
-          return false;
-        },
-      });
-      return entries;
-    },
+          return { path, extractedPath: path, byteCount: originalSize, isEncrypted };
+        })
+        .filter(({ path }) => !path.endsWith('/')),
     extractEntry: async (archivePath, entryPath, directoryPath) => {
       const isSelected = (path: string): boolean =>
         !path.endsWith('/') && `${path}/`.startsWith(`${entryPath}/`);
-      const files = unzipSync(readFile(archivePath), {
-        filter: ({ name }) => isSelected(normalizeEntryName(name)),
-      });
+      const files = extractZipEntries(readFile(archivePath), (name) =>
+        isSelected(normalizeEntryName(name)),
+      );
       for (const [name, bytes] of Object.entries(files))
         writeFile(`${directoryPath}/${normalizeEntryName(name)}`, bytes);
     },
