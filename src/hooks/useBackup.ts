@@ -2,6 +2,7 @@ import { useState } from 'react';
 
 import { useServices } from '../contexts/ServicesContext';
 import { useShowToast } from '../contexts/ToastContext';
+import { getCurrentTranslator } from '../services/appServices';
 import { BackupError } from '../services/backup/backupError';
 import type { RestorePlan } from '../services/backup/planRestore';
 import { exportBackup, importBackup, type BackupDestination } from '../store/backupThunks';
@@ -25,7 +26,7 @@ interface BackupControls {
 
 export function useBackup(onRemindersRestored: () => void): BackupControls {
   const dispatch = useAppDispatch();
-  const { logError } = useServices();
+  const services = useServices();
   const showToast = useShowToast();
   const { t } = useTranslator();
   const [step, setStep] = useState<BackupStep>({ name: 'idle' });
@@ -43,7 +44,7 @@ export function useBackup(onRemindersRestored: () => void): BackupControls {
     if (error instanceof BackupError) {
       return t(`backup.problems.${error.problem.code}`, { replace: error.problem });
     }
-    logError(`Backup operation "${operation}" failed`, error);
+    services.logError(`Backup operation "${operation}" failed`, error);
     return t('backup.problems.unexpected');
   }
 
@@ -80,8 +81,10 @@ export function useBackup(onRemindersRestored: () => void): BackupControls {
       importBackup({ confirmPlan, onProgress: (fraction) => showProgress('restore', fraction) }),
     );
     if (!plan) return;
-    showToast(t('backup.restored'));
-    if (plan.ddaysToWrite.some((dday) => dday.reminderOffsets.length > 0)) onRemindersRestored();
+    // `t` has the language from before the restore.
+    const translate = plan.settings ? getCurrentTranslator(services, plan.settings).t : t;
+    showToast(translate('backup.restored'));
+    if (plan.hasReminders) onRemindersRestored();
   }
 
   return {

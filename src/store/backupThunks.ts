@@ -4,7 +4,7 @@ import { restoreBackup, type RestoreCallbacks } from '../services/backup/restore
 import { runOptionalTask } from '../services/optionalTask';
 import { getTimestamp } from '../utils/localDate';
 import { updateSettings } from './settingsThunks';
-import { changesCommitted, readState, type AppThunk } from './state';
+import { changesCommitted, type AppThunk } from './state';
 
 export type BackupDestination = 'shareSheet' | 'directory';
 
@@ -27,11 +27,14 @@ export function exportBackup(
   };
 }
 
+/** Resolves to the applied plan, or to null on cancel. */
 export function importBackup(callbacks: RestoreCallbacks): AppThunk<Promise<RestorePlan | null>> {
-  return async (dispatch, _getState, services) => {
-    const plan = await restoreBackup(services, callbacks);
-    if (plan)
-      dispatch(changesCommitted({ changes: readState(services.database), affectsWidgets: true }));
+  return async (dispatch, getState, services) => {
+    const result = await restoreBackup(services, callbacks);
+    if (!result) return null;
+    const { plan, ddays } = result;
+    const settings = plan.settings ?? getState().settings;
+    dispatch(changesCommitted({ changes: { ddays, settings }, affectsWidgets: true }));
     return plan;
   };
 }

@@ -1,4 +1,4 @@
-import { EXPORT_DIRECTORY, RESTORE_DIRECTORY } from '../constants/backup';
+import { deleteStaleDirectories } from '../services/backup/temporaryDirectories';
 import { runOptionalTask } from '../services/optionalTask';
 import { deleteOrphanedPhotos } from '../services/photos';
 import { reconcileReminders } from '../services/reminders/reconcileReminders';
@@ -15,10 +15,9 @@ export function synchronizeWithSystem(): AppThunk<Promise<void>> {
 /** Deletes the orphaned photos and temporary backup files of earlier processes. Never throws. */
 export function deleteStaleFiles(): AppThunk {
   return (_dispatch, getState, services) => {
-    void runOptionalTask(services, 'deleteStaleFiles', () => {
-      deleteOrphanedPhotos(services, getState().ddays);
-      services.backupFiles.deleteDirectory(EXPORT_DIRECTORY);
-      services.backupFiles.deleteDirectory(RESTORE_DIRECTORY);
-    });
+    void runOptionalTask(services, 'deleteOrphanedPhotos', () =>
+      deleteOrphanedPhotos(services, getState().ddays),
+    );
+    deleteStaleDirectories(services);
   };
 }

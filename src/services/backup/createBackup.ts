@@ -7,6 +7,7 @@ import { listDDays } from '../database/ddayRepository';
 import { readSettings } from '../database/settingsRepository';
 import { findAvailablePhoto } from '../photos';
 import { serializeManifest } from './manifest';
+import { prepareTemporaryDirectory } from './temporaryDirectories';
 
 const STAGING_DIRECTORY = `${EXPORT_DIRECTORY}/staging`;
 
@@ -32,7 +33,7 @@ export async function createBackup(
   const photos = ddays.flatMap((dday) => findAvailablePhoto(photoStorage, dday) ?? []);
   const archivePath = `${EXPORT_DIRECTORY}/${createArchiveName(clock)}`;
 
-  backupFiles.deleteDirectory(EXPORT_DIRECTORY);
+  prepareTemporaryDirectory(services, EXPORT_DIRECTORY);
   try {
     const manifestText = serializeManifest(ddays, readSettings(database), getTimestamp(clock));
     backupFiles.writeText(`${STAGING_DIRECTORY}/${MANIFEST_FILE_NAME}`, manifestText);

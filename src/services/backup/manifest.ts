@@ -4,6 +4,7 @@ import { BACKUP_FORMAT, BACKUP_VERSION, MAX_BACKUP_DDAY_COUNT } from '../../cons
 import { MAX_TITLE_LENGTH } from '../../constants/limits';
 import type { DDay } from '../../types/dday';
 import type { Settings } from '../../types/settings';
+import { isSupportedDate } from '../../utils/localDate';
 import { ddayDraftSchema, idSchema, portableSettingsSchema } from '../../utils/schemas';
 import { truncateGraphemes } from '../../utils/text';
 import { BackupError } from './backupError';
@@ -19,6 +20,8 @@ export interface Manifest {
 const timestampSchema = v.pipe(
   v.string(),
   v.isoTimestamp(),
+  // isoTimestamp accepts February 30, which Date converts to a day in March.
+  v.check((timestamp) => isSupportedDate(timestamp.slice(0, 10))),
   v.toDate(),
   v.transform((instant) => instant.toISOString()),
 );

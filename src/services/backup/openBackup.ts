@@ -21,7 +21,7 @@ function throwDamagedError(cause: unknown): never {
 export async function openBackup(backupFiles: BackupFiles): Promise<OpenedBackup> {
   // The ZIP library's error codes do not separate another file type from a damaged archive.
   const signature = backupFiles.readBytes(PICKED_ARCHIVE_PATH, ZIP_SIGNATURE.length);
-  if (ZIP_SIGNATURE.some((byte, index) => signature[index] !== byte))
+  if (signature.some((byte, index) => byte !== ZIP_SIGNATURE[index]))
     throw new BackupError({ code: 'notBackup' });
 
   const entries = selectBackupEntries(

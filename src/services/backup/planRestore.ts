@@ -16,7 +16,7 @@ export interface RestoreSummary {
   unchangedCount: number;
   /** Photos that return to D-days which otherwise stay unchanged. */
   recoveredPhotoCount: number;
-  /** Photos that added or updated D-days name and the archive does not have. */
+  /** Photos that added or updated D-days name, and that neither the archive nor the phone has. */
   missingPhotoCount: number;
 }
 
@@ -25,6 +25,10 @@ export interface RestorePlan {
   ddaysToWrite: DDay[];
   /** The extracted file for each `photoUri` to create. */
   photosToMove: Map<string, string>;
+  /** Files that updated D-days no longer name. */
+  replacedPhotoUris: string[];
+  /** Whether an added or updated D-day has a reminder. */
+  hasReminders: boolean;
   /** Null keeps the phone's settings. */
   settings: Settings | null;
 }
@@ -84,17 +88,20 @@ export function planRestore(services: AppServices, backup: OpenedBackup): Restor
     summary,
     ddaysToWrite: [],
     photosToMove: new Map(),
+    replacedPhotoUris: [],
+    hasReminders: false,
     settings: phoneDDays.length === 0 ? { ...phoneSettings, ...backup.settings } : null,
   };
 
-  /** Plans the move of the photo of `dday`. Returns null when the archive does not have it. */
+  /** Plans the move of the photo of `dday`. Returns null when no file is available for it. */
   function planPhoto(dday: PortableDDay): FramedPhoto | null {
     const photo = getFramedPhoto(dday);
-    const filePath = photo && backup.photoPaths.get(photo.photoUri);
-    if (!photo || !filePath) return null;
-
+    if (!photo) return null;
     const ownerId = photoOwnerIds.get(photo.photoUri);
     if (ownerId === dday.id && services.photoStorage.hasPhoto(photo.photoUri)) return photo;
+
+    const filePath = backup.photoPaths.get(photo.photoUri);
+    if (!filePath) return null;
     // Two rows must not share a file, because deleting one row deletes the file.
     const photoUri =
       ownerId === undefined || ownerId === dday.id
@@ -110,6 +117,10 @@ export function planRestore(services: AppServices, backup: OpenedBackup): Restor
       summary.missingPhotoCount += 1;
       photo = (existing && getFramedPhoto(existing)) ?? NO_PHOTO;
     }
+    if (existing?.photoUri && existing.photoUri !== photo?.photoUri) {
+      plan.replacedPhotoUris.push(existing.photoUri);
+    }
+    plan.hasReminders ||= dday.reminderOffsets.length > 0;
     plan.ddaysToWrite.push({
       ...pinDefaults(dday, existing, backup.settings, plan.settings ?? phoneSettings),
       ...photo,
