@@ -40,6 +40,8 @@ const config: ExpoConfig = {
   plugins: [
     // Mods run in reverse order of this list, so the local plugins see the libraries' changes.
     './plugins/withAndroidBackupRules',
+    './plugins/withAndroidLaunchIntent',
+    './plugins/withAndroidMinSdkVersion',
     './plugins/withAndroidPermissions',
     './plugins/withAndroidReleaseSigning',
     './plugins/withAndroidWidget',

@@ -37,6 +37,29 @@ test('MainActivity handles urlScheme and no other scheme', async () => {
   expect(dataElements).toEqual([{ $: { 'android:scheme': urlScheme } }]);
 });
 
+test('minSdkVersion is 26', () => {
+  expect(readText('android/gradle.properties').match(/^android\.minSdkVersion=.*/gm)).toEqual([
+    'android.minSdkVersion=26',
+  ]);
+});
+
+describe('MainActivity.kt', () => {
+  const source = readText(
+    `android/app/src/main/java/${applicationId.replaceAll('.', '/')}/MainActivity.kt`,
+  );
+
+  test('clears the link of a restored or recents launch before React Native starts', () => {
+    expect(source).toMatch(
+      /LAUNCHED_FROM_HISTORY.*savedInstanceState != null.*intent\.data = null.*super\.onCreate\(null\)/s,
+    );
+  });
+
+  test('replaces its intent in onNewIntent', () => {
+    expect(source).toMatch(/fun onNewIntent\(intent: Intent\) \{\s+setIntent\(intent\)/);
+    expect(source).toContain('import android.content.Intent\n');
+  });
+});
+
 test('Firebase messaging auto-init is disabled', async () => {
   expect(await readMetaData('firebase_messaging_auto_init_enabled')).toMatchObject({
     'android:value': 'false',

@@ -20,7 +20,7 @@ describe.each([
   { language: 'kotlin', extension: '.kt', keyword: 'fun' },
   { language: 'swift', extension: '.swift', keyword: 'func' },
 ])('$language', ({ language, extension, keyword }) => {
-  const filePaths = ['modules', 'targets']
+  const filePaths = ['android/app/src', 'modules', 'targets']
     .flatMap(listFiles)
     .filter((filePath) => filePath.endsWith(extension));
 
