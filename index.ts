@@ -8,13 +8,16 @@ import {
 
 import { App, WidgetSetupApp } from './App';
 import { createDeviceServices } from './src/device/deviceServices';
+import { clearLibraryCaches } from './src/device/libraryCaches';
 import { enableForegroundNotifications } from './src/device/notificationScheduler';
+import { runOptionalTask } from './src/services/optionalTask';
 import { handleWidgetTask } from './src/widgets/widgetTaskHandler';
 
 const device = createDeviceServices();
 
 void preventAutoHideAsync();
 enableForegroundNotifications();
+void runOptionalTask(device, 'clearLibraryCaches', clearLibraryCaches);
 registerRootComponent(() => createElement(App, { device }));
 
 if (device.platform === 'android') {

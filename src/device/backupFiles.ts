@@ -1,5 +1,5 @@
 import { getDocumentAsync } from 'expo-document-picker';
-import { Directory, File, Paths } from 'expo-file-system';
+import { Directory, File, FileMode, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { Platform } from 'react-native';
 import { BEST_SPEED, listContents, unzip, zip, type ZipEntry } from 'react-native-zip-archive';
@@ -11,8 +11,14 @@ const TEMPORARY_DIRECTORY = 'backup';
 /** The codes with which Android and iOS reject a cancelled directory picker. */
 const CANCELLATION_CODES: unknown[] = ['ERR_PICKER_CANCELLED', 'ERR_FILE_PICKING_CANCELLED'];
 
+/** `Paths.join` does not encode "[", "]", "^" or "|", and Android rejects a URI that has one. */
+function getUri(path: string): string {
+  const encodedPath = path.split('/').map(encodeURIComponent).join('/');
+  return `${Paths.join(Paths.cache, TEMPORARY_DIRECTORY)}/${encodedPath}`;
+}
+
 function getFile(path: string): File {
-  return new File(Paths.cache, TEMPORARY_DIRECTORY, path);
+  return new File(getUri(path));
 }
 
 function getWritableFile(path: string): File {
@@ -23,7 +29,7 @@ function getWritableFile(path: string): File {
 
 /** react-native-zip-archive does not percent-decode a URI. */
 function getZipPath(path: string): string {
-  return decodeURIComponent(Paths.join(Paths.cache, TEMPORARY_DIRECTORY, path));
+  return decodeURIComponent(getUri(path));
 }
 
 function convertEntry({ path, size, isEncrypted }: ZipEntry): ArchiveEntry {
@@ -49,12 +55,12 @@ async function pickDirectory(): Promise<Directory | null> {
 
 export const backupFiles: BackupFiles = {
   getFreeByteCount: () => Paths.availableDiskSpace,
-  deleteDirectory: (directoryPath) =>
-    deleteIfPresent(new Directory(Paths.cache, TEMPORARY_DIRECTORY, directoryPath)),
+  deleteDirectory: (directoryPath) => deleteIfPresent(new Directory(getUri(directoryPath))),
   writeText: (filePath, text) => getWritableFile(filePath).write(text),
 
   readBytes: (filePath, maxByteCount) => {
-    const handle = getFile(filePath).open();
+    // In the default mode, Android creates a missing file.
+    const handle = getFile(filePath).open(FileMode.ReadOnly);
     try {
       return handle.readBytes(maxByteCount);
     } finally {
@@ -85,8 +91,13 @@ export const backupFiles: BackupFiles = {
   },
 
   pickArchive: async (archivePath) => {
-    // Any type is allowed, because a renamed backup has another MIME type.
-    const asset = (await getDocumentAsync({ type: '*/*', copyToCacheDirectory: true })).assets?.[0];
+    const { assets } = await getDocumentAsync({
+      // A renamed backup has another MIME type.
+      type: '*/*',
+      // The iOS picker already returns a copy, which a second copy would leave behind.
+      copyToCacheDirectory: Platform.OS === 'android',
+    });
+    const asset = assets?.[0];
     if (!asset) return false;
     await new File(asset.uri).move(getWritableFile(archivePath));
     return true;

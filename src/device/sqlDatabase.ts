@@ -1,5 +1,5 @@
 import { Directory, Paths } from 'expo-file-system';
-import { openDatabaseSync } from 'expo-sqlite';
+import { openDatabaseSync, type SQLiteDatabase } from 'expo-sqlite';
 
 import type { SqlDatabase } from '../types/database';
 import { createPrivateDirectory } from './directories';
@@ -7,6 +7,21 @@ import { createPrivateDirectory } from './directories';
 const DATABASE_NAME = 'tillsince.db';
 /** expo-sqlite's default directory, under the document directory on both platforms. */
 const DATABASE_DIRECTORY = 'SQLite';
+
+/**
+ * On a full disk SQLite rolls back by itself. `withTransactionSync` would then run a second
+ * ROLLBACK, whose error replaces the original one.
+ */
+function runTransaction(connection: SQLiteDatabase, operation: () => void): void {
+  connection.execSync('BEGIN');
+  try {
+    operation();
+    connection.execSync('COMMIT');
+  } catch (error) {
+    if (connection.isInTransactionSync()) connection.execSync('ROLLBACK');
+    throw error;
+  }
+}
 
 /** The connection is never closed, because the widget task may use it after the UI has ended. */
 export function openDatabase(): SqlDatabase {
@@ -26,7 +41,6 @@ export function openDatabase(): SqlDatabase {
       }
     },
     queryRows: (sql, parameters = []) => connection.getAllSync(sql, parameters),
-    // withTransactionAsync would take in any other query that runs meanwhile.
-    runTransaction: (operation) => connection.withTransactionSync(operation),
+    runTransaction: (operation) => runTransaction(connection, operation),
   };
 }
