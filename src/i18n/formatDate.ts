@@ -11,9 +11,10 @@ const FORMAT_OPTIONS = {
   yearAndMonth: { year: 'numeric', month: 'long' },
   month: { month: 'short' },
   weekday: { weekday: 'short' },
-  time12: { hour: 'numeric', minute: '2-digit', hour12: true },
+  // `hour12: true` writes noon as 0:00 PM in a language whose default clock has 24 hours.
+  time12: { hour: 'numeric', minute: '2-digit', hourCycle: 'h12' },
   time24: { hour: '2-digit', minute: '2-digit', hourCycle: 'h23' },
-  hour12: { hour: 'numeric', hour12: true },
+  hour12: { hour: 'numeric', hourCycle: 'h12' },
 } satisfies Record<string, Intl.DateTimeFormatOptions>;
 
 type DateFormat = keyof typeof FORMAT_OPTIONS;
