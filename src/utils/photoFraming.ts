@@ -12,17 +12,15 @@ export function panFraming(
   translation: Point,
 ): PhotoFraming {
   'worklet';
-  const frameWidth = computeCropRect(photoSize, framing, FRAME_ASPECT_RATIO).width;
-  const unclampedFraming = {
-    frameScale: framing.frameScale,
-    frameOffsetX: framing.frameOffsetX - (translation.x * frameWidth) / photoSize.width,
-    frameOffsetY: framing.frameOffsetY - (translation.y * frameWidth) / photoSize.height,
-  };
-  const cropRect = computeCropRect(photoSize, unclampedFraming, FRAME_ASPECT_RATIO);
+  const frame = computeCropRect(photoSize, framing, FRAME_ASPECT_RATIO);
+  const offsetX = framing.frameOffsetX - (translation.x * frame.width) / photoSize.width;
+  const offsetY = framing.frameOffsetY - (translation.y * frame.width) / photoSize.height;
+  const maxOffsetX = (1 - frame.width / photoSize.width) / 2;
+  const maxOffsetY = (1 - frame.height / photoSize.height) / 2;
   return {
     frameScale: framing.frameScale,
-    frameOffsetX: (cropRect.x + cropRect.width / 2) / photoSize.width - 0.5,
-    frameOffsetY: (cropRect.y + cropRect.height / 2) / photoSize.height - 0.5,
+    frameOffsetX: clampNumber(offsetX, -maxOffsetX, maxOffsetX),
+    frameOffsetY: clampNumber(offsetY, -maxOffsetY, maxOffsetY),
   };
 }
 
