@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 
 import { useServices } from '../contexts/ServicesContext';
 import { useShowToast } from '../contexts/ToastContext';
 import { pickPhotoForDraft } from '../services/interruptedEdit';
-import { importPhoto } from '../services/photos';
+import { discardPhoto, importPhoto } from '../services/photos';
 import type { EditorParams } from '../types/navigation';
 import type { PickedPhoto } from '../types/photo';
 import type { DDayForm } from './useDDayForm';
@@ -26,11 +26,17 @@ export function usePhotoPicking(
   const { t } = useTranslator();
   const picksOnMount = shouldPickPhoto || pendingPhoto !== undefined;
   const [isPicking, setIsPicking] = useState(picksOnMount);
+  const isMountedRef = useRef(false);
 
   async function attachPhoto(knownPhoto?: PickedPhoto): Promise<void> {
     const pickedPhoto = knownPhoto ?? (await pickPhotoForDraft(services, form.ddayId, form.draft));
     if (!pickedPhoto) return;
     const photo = await importPhoto(services, pickedPhoto);
+    // The user can leave the Editor while a large photo is being copied.
+    if (!isMountedRef.current) {
+      discardPhoto(services, photo.photoUri);
+      return;
+    }
     form.replacePhoto(photo);
     if (navigation.isFocused()) navigation.navigate('PhotoFramer', { photo });
   }
@@ -47,7 +53,13 @@ export function usePhotoPicking(
   const handleMount = useEffectEvent(() => {
     if (picksOnMount) runPick(pendingPhoto);
   });
-  useEffect(() => handleMount(), []);
+  useEffect(() => {
+    isMountedRef.current = true;
+    handleMount();
+    return () => {
+      isMountedRef.current = false;
+    };
+  }, []);
 
   return {
     isPicking,

@@ -1,5 +1,5 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 
 import { useConfirmDiscard } from './useConfirmation';
 
@@ -11,9 +11,15 @@ export function useUnsavedChangesGuard(hasChanges: boolean, onDiscard?: () => vo
   const navigation = useNavigation();
   const confirmDiscard = useConfirmDiscard();
   const [isClosing, setIsClosing] = useState(false);
+  const isPromptOpenRef = useRef(false);
 
   usePreventRemove(hasChanges && !isClosing, async ({ data }) => {
-    if (await confirmDiscard()) {
+    // A second tap can arrive before the dialog appears, and its action would close another screen.
+    if (isPromptOpenRef.current) return;
+    isPromptOpenRef.current = true;
+    const isConfirmed = await confirmDiscard();
+    isPromptOpenRef.current = false;
+    if (isConfirmed) {
       onDiscard?.();
       navigation.dispatch(data.action);
     }

@@ -55,6 +55,9 @@ export async function takeInterruptedEdit(services: AppServices): Promise<Editor
   const { ddayId, draft } = pendingEdit;
   if (draft.photoUri !== null) createdPhotoUris.add(draft.photoUri);
   deletePendingDraft(database, 'editor');
-  const pendingPhoto = await photoPicker.getPendingPhoto();
-  return { ddayId, restoredDraft: draft, pendingPhoto: pendingPhoto ?? undefined };
+  const editorParams: EditorParams = { ddayId, restoredDraft: draft };
+  await runOptionalTask(services, 'getPendingPhoto', async () => {
+    editorParams.pendingPhoto = (await photoPicker.getPendingPhoto()) ?? undefined;
+  });
+  return editorParams;
 }

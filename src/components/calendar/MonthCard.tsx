@@ -15,6 +15,8 @@ import { WeekdayRow } from './WeekdayRow';
 // The library reads its theme once, so the colors are in DayCell and WeekdayRow instead.
 const GRID_THEME = { calendarBackground: 'transparent', weekVerticalMargin: 0 };
 const SWIPE_DISTANCE = 30;
+/** Less than SWIPE_DISTANCE, because a pan's translation starts from 0 when it activates. */
+const MIN_PAGING_DISTANCE = 10;
 
 export function MonthCard(selection: DaySelection): ReactElement {
   const { firstWeekday } = useSystemState();
@@ -25,7 +27,8 @@ export function MonthCard(selection: DaySelection): ReactElement {
     .runOnJS(true)
     .activeOffsetX([-SWIPE_DISTANCE, SWIPE_DISTANCE])
     .failOffsetY([-SWIPE_DISTANCE, SWIPE_DISTANCE])
-    .onEnd(({ translationX }) => {
+    .onEnd(({ translationX }, isCompleted) => {
+      if (!isCompleted || Math.abs(translationX) < MIN_PAGING_DISTANCE) return;
       const adjacentMonth = addMonths(monthStart, translationX < 0 ? 1 : -1);
       if (isSupportedDate(adjacentMonth)) selection.onSelectDate(adjacentMonth);
     });

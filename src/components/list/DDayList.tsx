@@ -1,9 +1,10 @@
-import { useState, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import DraggableFlatList, {
   type DragEndParams,
   type RenderItemParams,
 } from 'react-native-draggable-flatlist';
+import type { SharedValue } from 'react-native-reanimated';
 
 import { useServices } from '../../contexts/ServicesContext';
 import { useWrite } from '../../hooks/useWrite';
@@ -17,6 +18,8 @@ interface DDayListProps {
   isReorderable: boolean;
 }
 
+type DragValues = Record<'touchTranslate' | 'activeIndexAnim', SharedValue<number>>;
+
 /** A shorter movement scrolls the list without activating the drag gesture. */
 const DRAG_ACTIVATION_DISTANCE = 20;
 
@@ -28,10 +31,21 @@ export function DDayList({ ddays, isReorderable }: DDayListProps): ReactElement 
   const { haptics } = useServices();
   const runWrite = useWrite();
   const [failedDropCount, setFailedDropCount] = useState(0);
+  // The library resets these values only when the order changes.
+  const dragValuesRef = useRef<DragValues>(null);
+
+  function handleDragBegin(): void {
+    // With the translation of an earlier swipe, a tap on a handle would start a drag that never ends.
+    dragValuesRef.current?.touchTranslate.set(0);
+    haptics.playImpact();
+  }
 
   function handleDrop({ from, to }: DragEndParams<DDay>): void {
-    if (from !== to && !runWrite(moveDDay(ddays[from].id, to - from)))
+    if (from === to) {
+      dragValuesRef.current?.activeIndexAnim.set(-1);
+    } else if (!runWrite(moveDDay(ddays[from].id, to - from))) {
       setFailedDropCount(failedDropCount + 1);
+    }
   }
 
   return (
@@ -42,7 +56,10 @@ export function DDayList({ ddays, isReorderable }: DDayListProps): ReactElement 
       data={ddays}
       renderItem={isReorderable ? renderReorderableRow : DDAY_LIST_PROPS.renderItem}
       activationDistance={DRAG_ACTIVATION_DISTANCE}
-      onDragBegin={() => haptics.playImpact()}
+      onAnimValInit={(dragValues) => {
+        dragValuesRef.current = dragValues;
+      }}
+      onDragBegin={handleDragBegin}
       onPlaceholderIndexChange={() => haptics.playSelection()}
       onDragEnd={handleDrop}
       containerStyle={styles.list}
