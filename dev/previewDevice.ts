@@ -33,7 +33,7 @@ export async function loadPreviewDevice(): Promise<PreviewDevice> {
     platform: 'android',
     appVersion: version,
     openDatabase: () => database,
-    logError: (message, error) => console.warn(message, error),
+    logError: (message, error) => console.error(message, error),
     clock: {
       getEpochMs: () => Date.now() + clockOffsetMs,
       getTimeZone: () => new Intl.DateTimeFormat().resolvedOptions().timeZone,
