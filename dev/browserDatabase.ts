@@ -1,4 +1,4 @@
-import initSqlJs from 'sql.js';
+import initSqlJs, { type Database } from 'sql.js';
 import wasmUrl from 'sql.js/dist/sql-wasm.wasm';
 
 import type { SqlDatabase } from '../src/types/database';
@@ -7,10 +7,14 @@ import { createSqlJsDatabase } from '../test/fakes/sqlDatabase';
 
 const DATABASE_PATH = 'tillsince.db';
 
+export async function openSqlJsConnection(databaseBytes: Uint8Array | null): Promise<Database> {
+  const sqlJs = await initSqlJs({ locateFile: () => wasmUrl });
+  return new sqlJs.Database(databaseBytes);
+}
+
 /** Loads sql.js from `fileStore`, and stores it again after each run of synchronous writes. */
 export async function loadBrowserDatabase(fileStore: FileStore): Promise<SqlDatabase> {
-  const { Database } = await initSqlJs({ locateFile: () => wasmUrl });
-  const connection = new Database(
+  const connection = await openSqlJsConnection(
     fileStore.hasFile(DATABASE_PATH) ? fileStore.readFile(DATABASE_PATH) : null,
   );
   let isExportQueued = false;
