@@ -22,6 +22,9 @@ export interface SnapshotWidget extends Record<WidgetSizeName, SnapshotVariant> 
 export interface WidgetSnapshot {
   /** In the order in which they were first saved. */
   widgets: SnapshotWidget[];
+  /** The app theme's colors: for messages, and for the surface under a translucent background. */
+  lightColors: WidgetColors;
+  darkColors: WidgetColors;
   chooseMessage: string;
   /** Replaces the count on a date that `counts` does not have. */
   expiredMessage: string;

@@ -1,4 +1,4 @@
-import { WIDGET_SIZE_NAMES, WIDGET_SIZES } from '../../constants/widget';
+import { DEFAULT_WIDGET_STYLE, WIDGET_SIZE_NAMES, WIDGET_SIZES } from '../../constants/widget';
 import { formatCount } from '../../i18n/formatCount';
 import type { LocalDate } from '../../types/date';
 import type { DDay } from '../../types/dday';
@@ -10,7 +10,7 @@ import { addDays } from '../../utils/localDate';
 import { createRange } from '../../utils/number';
 import type { AppServices } from '../appServices';
 import { listSavedWidgets, type SavedWidget } from './savedWidgets';
-import { createWidgetContent, type WidgetEnvironment } from './widgetContent';
+import { createWidgetContent, resolveWidgetColors, type WidgetEnvironment } from './widgetContent';
 import { deleteUnusedImages, prepareWidget } from './widgetImages';
 
 // Travel to the west can move the local date back by up to two days.
@@ -62,13 +62,15 @@ export async function refreshIosWidgets(
   host: IosWidgetHost,
   environment: WidgetEnvironment,
 ): Promise<void> {
-  const { t } = environment;
+  const { settings, t } = environment;
   const widgets: SnapshotWidget[] = [];
   for (const savedWidget of listSavedWidgets(services.database, t)) {
     widgets.push(await createSnapshotWidget(services, savedWidget, environment));
   }
   await host.writeSnapshot({
     widgets,
+    lightColors: resolveWidgetColors(DEFAULT_WIDGET_STYLE, settings, 'light'),
+    darkColors: resolveWidgetColors(DEFAULT_WIDGET_STYLE, settings, 'dark'),
     chooseMessage: t('widget.choosePrompt'),
     expiredMessage: t('widget.expired'),
   });

@@ -26,7 +26,7 @@ export interface WidgetSource {
   size: Size;
 }
 
-function resolveColors(
+export function resolveWidgetColors(
   style: WidgetStyle,
   { theme }: Settings,
   systemScheme: ColorScheme,
@@ -52,8 +52,8 @@ export function createWidgetContent(
   return {
     layout: computeWidgetLayout(size, style, photo !== null),
     colors: {
-      light: resolveColors(colorStyle, settings, 'light'),
-      dark: resolveColors(colorStyle, settings, 'dark'),
+      light: resolveWidgetColors(colorStyle, settings, 'light'),
+      dark: resolveWidgetColors(colorStyle, settings, 'dark'),
     },
     photo,
     title: dday ? dday.title : t('widget.choosePrompt'),

@@ -80,3 +80,19 @@ test('deleting the last widget leaves the prompt, and no row or image', async ()
   expect(listWidgetIds(device)).toEqual([]);
   expect(device.widgetImageStorage.listFileNames()).toEqual([]);
 });
+
+test.each([
+  ['system', '#FFFFFF', '#1E1E1E'],
+  ['light', '#FFFFFF', '#FFFFFF'],
+  ['dark', '#1E1E1E', '#1E1E1E'],
+])(
+  'theme %s gives the surface %s on a light system and %s on a dark one',
+  async (theme, lightSurface, darkSurface) => {
+    const { snapshot } = (await createDevice({ settings: { theme } })).widgetHost;
+
+    expect(snapshot).toMatchObject({
+      lightColors: { backgroundColor: lightSurface },
+      darkColors: { backgroundColor: darkSurface },
+    });
+  },
+);
