@@ -28,7 +28,12 @@ export function getLocalDate(epochMs: number, timeZone: string): LocalDate {
 }
 
 export function getLocalTime(epochMs: number, timeZone: string): LocalTime {
-  return getTimeFormatter(timeZone).format(epochMs);
+  const text = getTimeFormatter(timeZone).format(epochMs);
+  if (!/[ap]m/i.test(text)) return text;
+  // iOS applies the user's 12-hour setting when the phone's locale is also en-GB.
+  const [hour, minute] = text.split(/\D+/);
+  const hourOfDay = (Number(hour) % 12) + (/pm/i.test(text) ? 12 : 0);
+  return `${String(hourOfDay).padStart(2, '0')}:${minute}`;
 }
 
 /**

@@ -27,6 +27,22 @@ test.each([
   expect(getLocalTime(Date.parse(instant), timeZone)).toBe(time);
 });
 
+test.each([
+  ['12:05 am', '00:05'],
+  ['9:00\u202fam', '09:00'],
+  ['12:30 pm', '12:30'],
+  ['11:59 PM', '23:59'],
+])('getLocalTime converts the 12-hour text %j from iOS to %s', (formattedText, expectedTime) => {
+  const formatGetter = jest
+    .spyOn(Intl.DateTimeFormat.prototype, 'format', 'get')
+    .mockReturnValue(() => formattedText);
+
+  const time = getLocalTime(0, 'Europe/London');
+  formatGetter.mockRestore();
+
+  expect(time).toBe(expectedTime);
+});
+
 describe('getNextMidnight', () => {
   test.each([
     ['exactly midnight', '2027-01-07T00:00Z', 'UTC', '2027-01-08T00:00Z'],
