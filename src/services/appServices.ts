@@ -12,7 +12,7 @@ export interface AppServices extends DeviceServices {
   database: SqlDatabase;
   enqueueWidgetTask: TaskQueue;
   enqueueReminderTask: TaskQueue;
-  /** Called at the start of each widget refresh. */
+  /** Called whenever the saved widgets may have changed. */
   widgetListeners: Set<() => void>;
   /** Photos that this process created. An open form may hold one that no row names yet. */
   createdPhotoUris: Set<string>;

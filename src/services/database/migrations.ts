@@ -69,7 +69,7 @@ const MIGRATIONS: readonly string[] = [
   CREATE TABLE ScheduledReminder (
     identifier TEXT PRIMARY KEY,
     epochMs INTEGER NOT NULL,
-    fingerprint TEXT NOT NULL
+    notificationJson TEXT NOT NULL
   ) STRICT;
   `,
 ];

@@ -4,12 +4,12 @@ import type { SqlDatabase } from '../../types/database';
 export interface ScheduledReminder {
   identifier: string;
   epochMs: number;
-  /** Differs whenever the notification's time or text differs. */
-  fingerprint: string;
+  /** The whole LocalNotification, which shows whether its time or text has changed. */
+  notificationJson: string;
 }
 
 export function listScheduledReminders(database: SqlDatabase): ScheduledReminder[] {
-  return database.queryRows('SELECT identifier, epochMs, fingerprint FROM ScheduledReminder');
+  return database.queryRows('SELECT identifier, epochMs, notificationJson FROM ScheduledReminder');
 }
 
 export function upsertScheduledReminders(
@@ -17,8 +17,12 @@ export function upsertScheduledReminders(
   records: readonly ScheduledReminder[],
 ): void {
   database.runBatch(
-    'INSERT OR REPLACE INTO ScheduledReminder (identifier, epochMs, fingerprint) VALUES (?, ?, ?)',
-    records.map(({ identifier, epochMs, fingerprint }) => [identifier, epochMs, fingerprint]),
+    'INSERT OR REPLACE INTO ScheduledReminder (identifier, epochMs, notificationJson) VALUES (?, ?, ?)',
+    records.map(({ identifier, epochMs, notificationJson }) => [
+      identifier,
+      epochMs,
+      notificationJson,
+    ]),
   );
 }
 

@@ -26,7 +26,7 @@ export interface ScheduleChanges {
 
 export function createRecord(notification: LocalNotification): ScheduledReminder {
   const { identifier, epochMs } = notification;
-  return { identifier, epochMs, fingerprint: JSON.stringify(notification) };
+  return { identifier, epochMs, notificationJson: JSON.stringify(notification) };
 }
 
 /**
@@ -39,7 +39,7 @@ function correctDeliveryTime(
   timeZone: string,
 ): ScheduledReminder {
   if (record.epochMs <= epochMs) return record;
-  const { date, time }: LocalNotification = JSON.parse(record.fingerprint);
+  const { date, time }: LocalNotification = JSON.parse(record.notificationJson);
   const deliveryEpochMs = getZonedInstant(date, time, timeZone);
   return deliveryEpochMs <= epochMs ? { ...record, epochMs: deliveryEpochMs } : record;
 }
@@ -82,10 +82,10 @@ export function computeScheduleChanges(
     isDelayed(identifier);
 
   // A force stop on Android clears the alarms but not the pending list, so each process schedules once.
-  const isScheduled = ({ identifier, fingerprint }: ScheduledReminder): boolean =>
+  const isScheduled = ({ identifier, notificationJson }: ScheduledReminder): boolean =>
     services.scheduledIdentifiers.has(identifier) &&
     pendingIdentifiers.includes(identifier) &&
-    records.some((record) => record.fingerprint === fingerprint);
+    records.some((record) => record.notificationJson === notificationJson);
 
   return {
     notificationsToSchedule: notifications.filter(

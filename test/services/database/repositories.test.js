@@ -118,10 +118,10 @@ describe('pendingDraftRepository', () => {
 });
 
 test('reminderRepository replaces and deletes records by identifier', () => {
-  const latestRecord = { identifier: 'a', epochMs: 4_133_980_800_000, fingerprint: 'new' };
+  const latestRecord = { identifier: 'a', epochMs: 4_133_980_800_000, notificationJson: 'new' };
   upsertScheduledReminders(database, [
-    { identifier: 'a', epochMs: 1, fingerprint: 'old' },
-    { identifier: 'b', epochMs: 2, fingerprint: 'old' },
+    { identifier: 'a', epochMs: 1, notificationJson: 'old' },
+    { identifier: 'b', epochMs: 2, notificationJson: 'old' },
     latestRecord,
   ]);
 
