@@ -4,10 +4,9 @@ import { getAnimatedStyle } from 'react-native-reanimated';
 
 import { WIDGET_SIZES } from '../../src/constants/widget';
 import { buildWidgetConfig } from '../support/builders';
-import { advanceTimers } from '../support/renderApp';
+import { advanceTimers, ANIMATION_FRAME_MS } from '../support/renderApp';
 import { pressButton, pressControl } from '../support/userActions';
 import {
-  ANIMATION_FRAME_MS,
   dragWidgetText,
   openWidgetEditor,
   openWidgets,

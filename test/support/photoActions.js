@@ -2,13 +2,12 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
-import { advanceTimers } from './renderApp';
+import { advanceTimers, ANIMATION_FRAME_MS } from './renderApp';
 import { createPickedPhoto } from './testDevice';
 import { pressButton } from './userActions';
 
 /** Leaves a frame of 400 × 300 points inside the margins. */
 const CANVAS_SIZE = { width: 432, height: 600 };
-const ANIMATION_FRAME_MS = 17;
 
 /** Presses `buttonName`, and has the system picker return a photo. */
 export async function pickPhoto(device, buttonName, photoOptions) {

@@ -6,6 +6,8 @@ import { createTestDevice, restartProcess } from './testDevice';
 
 jest.useFakeTimers();
 
+export const ANIMATION_FRAME_MS = 17;
+
 /** Runs pending promises, and the timers that are due within `delayMs`. */
 export function advanceTimers(delayMs = 0) {
   return act(() => jest.advanceTimersByTimeAsync(delayMs));

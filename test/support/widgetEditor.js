@@ -3,11 +3,9 @@ import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
-import { advanceTimers, renderApp } from './renderApp';
+import { advanceTimers, ANIMATION_FRAME_MS, renderApp } from './renderApp';
 import { pressButton } from './userActions';
 import { WIDGET_SEED } from './widgets';
-
-export const ANIMATION_FRAME_MS = 17;
 
 /** Renders the App with `WIDGET_SEED`, opens Settings → Widgets, and returns the device. */
 export async function openWidgets(options) {

@@ -3,6 +3,7 @@ import { Keyboard, KeyboardAvoidingView, Modal, Pressable, StyleSheet, View } fr
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useIsScreenFocused } from '../../hooks/useIsScreenFocused';
 import { useTranslator } from '../../hooks/useTranslator';
 import { OVERLAY_COLORS } from '../../theme/colors';
 import { SPACING } from '../../theme/spacing';
@@ -21,7 +22,7 @@ interface ModalCardProps {
   children: ReactNode;
 }
 
-/** A card over a dimmed screen. It is visible for as long as it is mounted. */
+/** A card over a dimmed screen. Its owner opens it by mounting it. */
 export function ModalCard({
   title,
   onClose,
@@ -33,10 +34,13 @@ export function ModalCard({
   const { t } = useTranslator();
   const { top, bottom } = useSafeAreaInsets();
   const isMotionReduced = useReducedMotion();
+  const isScreenFocused = useIsScreenFocused();
   useEffect(() => Keyboard.dismiss(), []);
 
   return (
     <Modal
+      // A link from a widget or a reminder pushes a screen, which the modal would cover.
+      visible={isScreenFocused}
       transparent
       statusBarTranslucent
       navigationBarTranslucent

@@ -45,6 +45,7 @@ export function EventSelector({
   const selectedCandidates = calendarCandidates.filter(
     ({ eventId }) => selectedEventIds.has(eventId) && !importedEventIds.has(eventId),
   );
+  const selectedCount = selectedCandidates.length;
 
   function renderCandidate({ item, index }: ListRenderItemInfo<ImportCandidate>): ReactElement {
     const isPast = item.date < today;
@@ -100,8 +101,10 @@ export function EventSelector({
         contentContainerStyle={styles.list}
       />
       <ActionButton
-        label={t('import.addSelected', { count: selectedCandidates.length })}
-        isDisabled={selectedCandidates.length === 0}
+        label={
+          selectedCount === 0 ? t('actions.add') : t('import.addSelected', { count: selectedCount })
+        }
+        isDisabled={selectedCount === 0}
         onPress={() => onImport(selectedCandidates)}
         style={styles.addButton}
       />

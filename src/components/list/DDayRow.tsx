@@ -27,6 +27,8 @@ interface DDayRowProps {
 
 /** The height of a row without a note, including the gap under it. */
 export const MIN_ROW_HEIGHT = 112;
+/** A longer label takes a smaller size, so that it fits on one line on a narrow phone. */
+const MAX_LARGE_COUNT_LENGTH = 9;
 
 export const DDayRow = memo(function DDayRow({
   dday,
@@ -39,6 +41,8 @@ export const DDayRow = memo(function DDayRow({
   const date = getNextOccurrence(dday, useSystemState().today);
   const dateText = formatDate(date, 'medium', translator.language);
   const lunarText = formatLunarDate(date, dday.calendarSystem, translator);
+  const countVariant =
+    dday.countUnit === 'days' && count.label.length <= MAX_LARGE_COUNT_LENGTH ? 'count' : 'heading';
   const noteLine = getFirstLine(dday.note);
 
   return (
@@ -56,7 +60,7 @@ export const DDayRow = memo(function DDayRow({
           <AppText isBold numberOfLines={2}>
             {dday.title}
           </AppText>
-          <AppText variant={dday.countUnit === 'days' ? 'count' : 'heading'} color="accent" isBold>
+          <AppText variant={countVariant} color="accent" isBold>
             {count.label}
           </AppText>
           <View style={styles.dateLine}>

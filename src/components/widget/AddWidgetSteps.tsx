@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -9,13 +8,9 @@ import { AppText } from '../common/AppText';
 import { ModalCard } from '../common/ModalCard';
 import { ScrollContent } from '../common/ScrollContent';
 
-export function AddWidgetSteps({ onClose }: { onClose(): void }): ReactElement | null {
+export function AddWidgetSteps({ onClose }: { onClose(): void }): ReactElement {
   const { platform } = useServices();
   const { t } = useTranslator();
-  const isFocused = useIsFocused();
-  // A tap on the widget that the user has just added pushes Detail, which the modal would cover.
-  if (!isFocused) return null;
-
   const steps = [
     t('widget.steps.hold'),
     t(`widget.steps.${platform}.find`),
