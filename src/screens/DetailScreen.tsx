@@ -59,6 +59,7 @@ export function DetailScreen({ navigation, route }: ScreenProps<'Detail'>): Reac
       />
       <ActionButton
         variant="tinted"
+        isInHeader
         label={t('actions.edit')}
         onPress={() => navigation.navigate('Editor', { ddayId })}
       />

@@ -32,6 +32,7 @@ export function EditorScreen({ navigation, route }: ScreenProps<'Editor'>): Reac
       onCancel={navigation.goBack}
       headerActions={
         <ActionButton
+          isInHeader
           label={t('actions.save')}
           isDisabled={!form.isValid || isPicking}
           onPress={form.saveAndClose}

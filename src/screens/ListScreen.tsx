@@ -5,7 +5,7 @@ import { ActionButton } from '../components/common/ActionButton';
 import { EmptyState } from '../components/common/EmptyState';
 import { NoSearchResults } from '../components/common/NoSearchResults';
 import { DDayList } from '../components/list/DDayList';
-import { MIN_ROW_HEIGHT } from '../components/list/DDayRow';
+import { TYPICAL_ROW_HEIGHT } from '../components/list/DDayRow';
 import { HomeLayout } from '../components/list/HomeLayout';
 import { ListToolbar } from '../components/list/ListToolbar';
 import { useSettings } from '../hooks/useAppStore';
@@ -22,7 +22,7 @@ export function ListScreen({ navigation }: ScreenProps<'List'>): ReactElement {
   const [query, setQuery] = useState('');
   const matchingDDays = useDDaySearch(ddays, query);
   // The header and the toolbar take the height of one row.
-  const hasSearch = query !== '' || (ddays.length + 1) * MIN_ROW_HEIGHT > windowHeight;
+  const hasSearch = query !== '' || (ddays.length + 1) * TYPICAL_ROW_HEIGHT > windowHeight;
 
   function openEditor(): void {
     // An active search could hide the new D-day.

@@ -37,7 +37,7 @@ export function PhotoFramerScreen({ navigation, route }: ScreenProps<'PhotoFrame
     <Screen
       title={t('framer.title')}
       onCancel={navigation.goBack}
-      headerActions={<ActionButton label={t('actions.done')} onPress={confirmFraming} />}
+      headerActions={<ActionButton isInHeader label={t('actions.done')} onPress={confirmFraming} />}
     >
       <FramingArea photo={photo} framing={framing} />
       <SectionBlock>

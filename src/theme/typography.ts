@@ -30,5 +30,12 @@ export const TEXT_VARIANTS = {
 
 export type TextVariant = keyof typeof TEXT_VARIANTS;
 
-/** The text scale limit for large headings and for controls whose width is fixed. */
+/** The text scale limit for counts, headers and controls whose width is fixed. */
 export const LIMITED_FONT_SCALE = 1.3;
+
+/** Large variants grow less than body text, so that a word still fits on one line. */
+export const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
+  heading: 1.6,
+  count: LIMITED_FONT_SCALE,
+  display: LIMITED_FONT_SCALE,
+};

@@ -3,6 +3,7 @@ import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 
 import { useTheme } from '../../contexts/ThemeContext';
 import { RADII, SPACING } from '../../theme/spacing';
+import { LIMITED_FONT_SCALE } from '../../theme/typography';
 import { AppText, type TextColor } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
@@ -15,6 +16,8 @@ interface ActionButtonProps {
   variant?: ButtonVariant;
   iconName?: IconName;
   isDisabled?: boolean;
+  /** Limits the text scale, so that the header's title keeps its space. */
+  isInHeader?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -31,6 +34,7 @@ export function ActionButton({
   variant = 'filled',
   iconName,
   isDisabled,
+  isInHeader,
   style,
 }: ActionButtonProps): ReactElement {
   const { colors } = useTheme();
@@ -47,7 +51,13 @@ export function ActionButton({
       ]}
     >
       {iconName && <Icon name={iconName} size={20} color={LABEL_COLORS[variant]} />}
-      <AppText isBold isCentered color={LABEL_COLORS[variant]} style={styles.label}>
+      <AppText
+        isBold
+        isCentered
+        color={LABEL_COLORS[variant]}
+        maxFontSizeMultiplier={isInHeader ? LIMITED_FONT_SCALE : undefined}
+        style={styles.label}
+      >
         {label}
       </AppText>
     </Touchable>

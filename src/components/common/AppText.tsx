@@ -3,7 +3,7 @@ import { Text, type TextProps } from 'react-native';
 
 import { useTheme } from '../../contexts/ThemeContext';
 import type { Palette } from '../../theme/colors';
-import { LIMITED_FONT_SCALE, TEXT_VARIANTS, type TextVariant } from '../../theme/typography';
+import { MAX_FONT_SCALES, TEXT_VARIANTS, type TextVariant } from '../../theme/typography';
 
 export type TextColor = keyof Pick<
   Palette,
@@ -26,10 +26,9 @@ export function AppText({
   ...textProps
 }: AppTextProps): ReactElement {
   const { colors, typeface } = useTheme();
-  const isLarge = variant === 'count' || variant === 'display';
   return (
     <Text
-      maxFontSizeMultiplier={isLarge ? LIMITED_FONT_SCALE : undefined}
+      maxFontSizeMultiplier={MAX_FONT_SCALES[variant]}
       lineBreakStrategyIOS="hangul-word"
       {...textProps}
       style={[

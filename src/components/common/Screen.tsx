@@ -55,7 +55,8 @@ export function Screen({
                 accessibilityRole="header"
                 variant="heading"
                 isBold
-                numberOfLines={2}
+                numberOfLines={1}
+                adjustsFontSizeToFit
                 maxFontSizeMultiplier={LIMITED_FONT_SCALE}
               >
                 {title}

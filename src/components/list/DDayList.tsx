@@ -1,9 +1,11 @@
-import { useRef, useState, type ReactElement } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import DraggableFlatList, {
   type DragEndParams,
   type RenderItemParams,
 } from 'react-native-draggable-flatlist';
+import type { FlatList } from 'react-native-gesture-handler';
 import type { SharedValue } from 'react-native-reanimated';
 
 import { useServices } from '../../contexts/ServicesContext';
@@ -34,6 +36,17 @@ export function DDayList({ ddays, isReorderable }: DDayListProps): ReactElement 
   // The library resets these values only when the order changes.
   const dragValuesRef = useRef<DragValues>(null);
 
+  // A new D-day goes to the top, which may be scrolled out of view.
+  const listRef = useRef<FlatList<DDay>>(null);
+  const rowCountRef = useRef(ddays.length);
+  useFocusEffect(
+    useCallback(() => {
+      if (ddays.length > rowCountRef.current)
+        listRef.current?.scrollToOffset({ offset: 0, animated: false });
+      rowCountRef.current = ddays.length;
+    }, [ddays.length]),
+  );
+
   function handleDragBegin(): void {
     // With the translation of an earlier swipe, a tap on a handle would start a drag that never ends.
     dragValuesRef.current?.touchTranslate.set(0);
@@ -52,6 +65,7 @@ export function DDayList({ ddays, isReorderable }: DDayListProps): ReactElement 
     <DraggableFlatList
       // The library keeps a dropped row's offset until the data changes, so a failure remounts it.
       key={failedDropCount}
+      ref={listRef}
       {...DDAY_LIST_PROPS}
       data={ddays}
       renderItem={isReorderable ? renderReorderableRow : DDAY_LIST_PROPS.renderItem}

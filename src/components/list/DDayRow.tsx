@@ -8,6 +8,7 @@ import { useTranslator } from '../../hooks/useTranslator';
 import { formatDate, formatLunarDate } from '../../i18n/formatDate';
 import { FLOATING_SHADOW } from '../../theme/colors';
 import { SPACING } from '../../theme/spacing';
+import { LIMITED_FONT_SCALE } from '../../theme/typography';
 import type { DDay } from '../../types/dday';
 import { getNextOccurrence } from '../../utils/recurrence';
 import { getFirstLine } from '../../utils/text';
@@ -25,8 +26,8 @@ interface DDayRowProps {
   isDragging?: boolean;
 }
 
-/** The height of a row without a note, including the gap under it. */
-export const MIN_ROW_HEIGHT = 112;
+/** The height of a row with a note, including the gap under it. */
+export const TYPICAL_ROW_HEIGHT = 132;
 /** A longer label takes a smaller size, so that it fits on one line on a narrow phone. */
 const MAX_LARGE_COUNT_LENGTH = 9;
 
@@ -60,7 +61,12 @@ export const DDayRow = memo(function DDayRow({
           <AppText isBold numberOfLines={2}>
             {dday.title}
           </AppText>
-          <AppText variant={countVariant} color="accent" isBold>
+          <AppText
+            variant={countVariant}
+            maxFontSizeMultiplier={LIMITED_FONT_SCALE}
+            color="accent"
+            isBold
+          >
             {count.label}
           </AppText>
           <View style={styles.dateLine}>

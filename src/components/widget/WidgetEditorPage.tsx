@@ -34,6 +34,7 @@ export function WidgetEditorPage({
       headerActions={
         hasDDays && (
           <ActionButton
+            isInHeader
             label={t('actions.save')}
             isDisabled={!form.canSubmit}
             onPress={() => form.submitDraft(onSave)}
