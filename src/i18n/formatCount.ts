@@ -1,4 +1,4 @@
-import type { TFunction } from 'i18next';
+import type { ParseKeys, TFunction } from 'i18next';
 
 import type { LocalDate } from '../types/date';
 import type { CountFields, CountUnit } from '../types/dday';
@@ -7,14 +7,24 @@ import type { CountText } from '../types/widget';
 import { applyCountDefaults } from '../utils/countOptions';
 import { computeDateSpan } from '../utils/dateSpan';
 import { computeDayCount, type DayCountInput } from '../utils/dayCount';
+import { memoizeByKey } from '../utils/memoize';
 import type { Milestone } from '../utils/milestones';
 import { getNextOccurrence } from '../utils/recurrence';
 
 const SPAN_UNITS = ['years', 'months', 'weeks', 'days'] as const;
 
+// Each iOS widget needs three years of labels on every return to the foreground.
+const getMessageCache = memoizeByKey((t: TFunction) =>
+  memoizeByKey((key: ParseKeys) => memoizeByKey((count: number): string => t(key, { count }))),
+);
+
+function translateCount(key: ParseKeys, count: number, t: TFunction): string {
+  return getMessageCache(t)(key)(count);
+}
+
 function formatDayCount(input: DayCountInput, t: TFunction): string {
   const { labelKey, dayCount } = computeDayCount(input);
-  return t(`count.${labelKey}`, { count: dayCount });
+  return translateCount(`count.${labelKey}`, dayCount, t);
 }
 
 /** "5 days left", "Today" or "5 days". */
@@ -35,7 +45,7 @@ export function formatSpan(
     ? computeDateSpan(today, date, countUnit)
     : computeDateSpan(date, today, countUnit);
   const spanText = SPAN_UNITS.filter((unit) => span[unit] > 0)
-    .map((unit) => t(`span.${unit}`, { count: span[unit] }))
+    .map((unit) => translateCount(`span.${unit}`, span[unit], t))
     .join(t('span.separator'));
   return isFuture ? t('span.remaining', { span: spanText }) : spanText;
 }

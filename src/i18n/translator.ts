@@ -48,6 +48,9 @@ export const getI18n = memoizeByKey((language: Language) => {
     initAsync: false,
     interpolation: { escapeValue: false },
   });
+  // The built-in formatter creates and retains one Intl.NumberFormat for each distinct count.
+  const numberFormat = new Intl.NumberFormat(language);
+  i18n.services.formatter?.add('number', (value: number) => numberFormat.format(value));
   return i18n;
 });
 

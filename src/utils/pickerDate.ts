@@ -2,14 +2,18 @@
 import { MAX_DATE, MIN_DATE } from '../constants/limits';
 import type { CalendarSystem, LocalDate, LunarDate } from '../types/date';
 import {
-  addDays,
   addMonths,
   countDaysBetween,
   createLocalDate,
   getDateParts,
   isSupportedDate,
 } from './localDate';
-import { convertToLunarDate, listLunarMonths, type LunarMonth } from './lunarDate';
+import {
+  convertFromLunarDate,
+  convertToLunarDate,
+  listLunarMonths,
+  type LunarMonth,
+} from './lunarDate';
 import { createRange } from './number';
 
 export interface PickerSelection {
@@ -63,5 +67,9 @@ export function resolvePickerDate(
     candidates[0] ??
     months[0];
   const day = Math.min(requestedDate.day, month.dayCount);
-  return { months, month, day, date: addDays(month.startDate, day - 1) };
+  const date =
+    calendarSystem === 'gregorian'
+      ? createLocalDate({ ...month, day })
+      : convertFromLunarDate({ ...month, day }, calendarSystem);
+  return { months, month, day, date };
 }

@@ -7,7 +7,7 @@ import { listMilestones, type Milestone } from './milestones';
 import { getNextOccurrence } from './recurrence';
 
 /** iOS keeps at most 64 pending notifications. */
-export const MAX_REMINDER_COUNT = 60;
+const MAX_REMINDER_COUNT = 60;
 
 export type ReminderSubject = DDayDraft & { id: string };
 

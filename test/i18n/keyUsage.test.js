@@ -11,11 +11,13 @@ const sourceText = fs
   .map((filePath) => fs.readFileSync(path.join(SOURCE_DIRECTORY, filePath), 'utf8'))
   .join('\n');
 
-// One pattern for each template literal passed to `t`, with a capture group for each substitution.
-const templatePatterns = [...sourceText.matchAll(/\bt\(\s*`(.+?)`/g)].map(([, template]) => {
-  const fixedParts = template.split(/\${.+?}/).map((part) => part.replaceAll('.', '\\.'));
-  return new RegExp(`^${fixedParts.join('(\\w+)')}$`);
-});
+// One pattern for each key that is a template literal, with a capture group for each substitution.
+const templatePatterns = [...sourceText.matchAll(/\b(?:t|translateCount)\(\s*`(.+?)`/g)].map(
+  ([, template]) => {
+    const fixedParts = template.split(/\${.+?}/).map((part) => part.replaceAll('.', '\\.'));
+    return new RegExp(`^${fixedParts.join('(\\w+)')}$`);
+  },
+);
 
 function hasStringLiteral(value) {
   return sourceText.includes(`'${value}'`);

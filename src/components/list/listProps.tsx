@@ -9,7 +9,7 @@ export const DDAY_LIST_PROPS = {
   keyExtractor: (dday: DDay): string => dday.id,
   renderItem: ({ item }: { item: DDay }): ReactElement => <DDayRow dday={item} />,
   initialNumToRender: 8,
-  windowSize: 7,
+  windowSize: 5,
   keyboardShouldPersistTaps: 'handled',
   // The last row scrolls clear of the add button.
   contentContainerStyle: { paddingBottom: ADD_BUTTON_SIZE + SPACING.xl },
