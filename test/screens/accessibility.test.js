@@ -1,5 +1,11 @@
 import { listAccessibilityViolations } from '../support/accessibilityAudit';
-import { buildDDay, buildEvent, buildNumberedDDays, buildPhoto } from '../support/builders';
+import {
+  buildDDay,
+  buildEvent,
+  buildNumberedDDays,
+  buildPhoto,
+  buildWidgetConfig,
+} from '../support/builders';
 import { renderApp } from '../support/renderApp';
 import { pressButton } from '../support/userActions';
 
@@ -16,6 +22,7 @@ const DEVICE_OPTIONS = {
     }),
     ...buildNumberedDDays(12),
   ],
+  widgets: [buildWidgetConfig({ layout: 'textOnPhoto' })],
   events: [buildEvent(), buildEvent({ id: 'imported' })],
 };
 
@@ -31,6 +38,12 @@ describe.each(['light', 'dark'])('in the %s theme', (theme) => {
     ['Import', ['Import from calendar']],
     ['Settings', ['Settings']],
     ['About', ['Settings', 'About']],
+    ['the licenses', ['Settings', 'About', 'Open-source licenses']],
+    ['the time picker', ['Settings', /^Reminder time,/]],
+    ['Backup', ['Settings', 'Backup and restore']],
+    ['Widgets', ['Settings', 'Widgets']],
+    ['the Widget Editor', ['Settings', 'Widgets', 'Exam']],
+    ['the D-day chooser', ['Settings', 'Widgets', 'Exam', /^D-day,/]],
   ])(
     '%s has labelled 44-point controls with roles, and a text contrast of 4.5',
     async (_screenName, buttonNames) => {

@@ -1,7 +1,7 @@
 import { isHiddenFromAccessibility, screen } from '@testing-library/react-native';
 import { StyleSheet } from 'react-native';
 
-import { computeContrastRatio } from '../../src/utils/color';
+import { computeContrastRatio, formatHexColor } from '../../src/utils/color';
 
 function getStyle(element) {
   return StyleSheet.flatten(element.props.style) ?? {};
@@ -10,7 +10,9 @@ function getStyle(element) {
 function getBackgroundColor(element) {
   const { backgroundColor = 'transparent' } =
     typeof element.type === 'string' ? getStyle(element) : {};
-  return backgroundColor === 'transparent' ? getBackgroundColor(element.parent) : backgroundColor;
+  if (backgroundColor === 'transparent') return getBackgroundColor(element.parent);
+  const opaqueChannels = /^rgba\((\d+), (\d+), (\d+), 1\)$/.exec(backgroundColor);
+  return opaqueChannels ? formatHexColor(opaqueChannels.slice(1).map(Number)) : backgroundColor;
 }
 
 function listControlViolations(element) {

@@ -12,7 +12,7 @@ const ASYNC_METHOD_NAMES = [
   'writeImage',
 ];
 
-export class InjectedError extends Error {}
+class InjectedError extends Error {}
 
 /** Rethrows any error that no fault caused. */
 export function ignoreInjectedError(error) {
