@@ -6,7 +6,7 @@ const {
   getButton,
   pressButton,
   reloadApp,
-  startDDay,
+  openEditorWithTitle,
 } = require('./support/userActions');
 
 test.use({ viewport: WIDE_VIEWPORT });
@@ -34,7 +34,7 @@ async function expectExamInListDetailAndWidget(page) {
 test('shows a new D-day and its photo in the List, in Detail and on a widget, also after a reload', async ({
   page,
 }) => {
-  await startDDay(page, 'Exam');
+  await openEditorWithTitle(page, 'Exam');
   await pressButton(page, /^Date,/);
   await page.getByRole('slider', { name: 'Day' }).getByText('9', { exact: true }).click();
   await pressButton(page, 'Done');

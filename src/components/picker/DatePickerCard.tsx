@@ -96,7 +96,12 @@ export function DatePickerCard({
   return (
     <WheelModal title={title} summary={summary} onConfirm={() => onConfirm(date)} onClose={onClose}>
       {columns.map((column) => (
-        <Wheel key={column} label={t(`picker.${column}`)} {...wheelProps[column]} />
+        <Wheel
+          // New options remount the wheel, so that a late scroll event cannot select among them.
+          key={`${column}:${wheelProps[column].optionLabels.join()}`}
+          label={t(`picker.${column}`)}
+          {...wheelProps[column]}
+        />
       ))}
     </WheelModal>
   );

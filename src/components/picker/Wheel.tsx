@@ -1,4 +1,4 @@
-import { useCallback, useEffect, useEffectEvent, useRef, useState, type ReactElement } from 'react';
+import { useCallback, useEffect, useRef, useState, type ReactElement } from 'react';
 import {
   ScrollView,
   StyleSheet,
@@ -17,7 +17,7 @@ import { WHEEL_ROW_HEIGHT, WheelRow } from './WheelRow';
 interface WheelProps {
   label: string;
   optionLabels: readonly string[];
-  /** May change without `onSelect` only together with `optionLabels`. */
+  /** The wheel scrolls to it on mount only, because a later scroll would interrupt a fling. */
   selectedIndex: number;
   onSelect(index: number): void;
   /** The wheel's share of the row's width. */
@@ -56,14 +56,11 @@ export function Wheel({
     [scrollToIndex],
   );
 
-  // Scrolling on every change of selectedIndex would stop a fling, because props lag behind it.
-  const scrollToSelection = useEffectEvent(() => scrollToIndex(selectedIndex));
-  const optionsKey = optionLabels.join();
-  useEffect(() => scrollToSelection(), [optionsKey]);
-
   const clampIndex = (index: number): number => clampNumber(index, 0, optionLabels.length - 1);
 
   function handleScroll({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>): void {
+    // A throttled scroll event can arrive after the wheel has unmounted.
+    if (!scrollViewRef.current) return;
     const index = clampIndex(Math.round(nativeEvent.contentOffset.y / WHEEL_ROW_HEIGHT));
     if (index === selectedIndex) return;
     haptics.playSelection();

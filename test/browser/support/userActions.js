@@ -32,7 +32,7 @@ async function createPhotoFile(page) {
 }
 
 /** Opens the Editor from the List, and enters `title`. */
-async function startDDay(page, title) {
+async function openEditorWithTitle(page, title) {
   await pressButton(page, /^Add( D-day)?$/);
   await page.getByRole('textbox', { name: 'Name' }).fill(title);
 }
@@ -44,7 +44,7 @@ async function addPhoto(page) {
 
 /** Creates a D-day on today's date, with a photo. */
 async function createPhotoDDay(page, title) {
-  await startDDay(page, title);
+  await openEditorWithTitle(page, title);
   await addPhoto(page);
   await pressButton(page, 'Done');
   await pressButton(page, 'Save');
@@ -53,7 +53,7 @@ async function createPhotoDDay(page, title) {
 /** Creates D-days on today's date, so that the List shows them in the order of `titles`. */
 async function createDDays(page, titles) {
   for (const title of [...titles].reverse()) {
-    await startDDay(page, title);
+    await openEditorWithTitle(page, title);
     await pressButton(page, 'Save');
   }
 }
@@ -94,5 +94,5 @@ module.exports = {
   pickFile,
   pressButton,
   reloadApp,
-  startDDay,
+  openEditorWithTitle,
 };

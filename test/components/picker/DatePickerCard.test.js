@@ -54,10 +54,10 @@ test.each([
 });
 
 test.each([
-  ['increment', 2027, '2028', 5632],
-  ['decrement', 2027, '2026', 5544],
-  ['decrement', 1900, '1900', 0],
-  ['increment', 2100, '2100', 8800],
+  ['Increase', 2027, '2028', 5632],
+  ['Decrease', 2027, '2026', 5544],
+  ['Decrease', 1900, '1900', 0],
+  ['Increase', 2100, '2100', 8800],
 ])(
   'the screen-reader action %s on %i selects %s and scrolls to offset %i',
   async (actionName, year, text, y) => {
@@ -110,4 +110,13 @@ describe('with the Chinese calendar', () => {
 
     expect(getWheelValues()).toEqual(['Month 6', 'Day 5', '2027']);
   });
+});
+
+test('a year with a leap month mounts the Month wheel at the new index of the same month', async () => {
+  await openDatePicker('2026-09-25', 'korean');
+
+  selectOnWheel('Year', '2025');
+
+  expect(getWheelValues()).toEqual(['Month 8', 'Day 15', '2025']);
+  expect(getWheelScrollView('Month').props.contentOffset.y).toBe(8 * 44);
 });
