@@ -1,11 +1,13 @@
 import type { ReactElement } from 'react';
-import { ScrollView } from 'react-native';
 
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useTranslator } from '../../hooks/useTranslator';
 import type { RestorePlan } from '../../services/backup/planRestore';
+import { ActionButton } from '../common/ActionButton';
 import { AppText } from '../common/AppText';
 import { InfoRow } from '../common/InfoRow';
-import { ModalCard } from '../common/ModalCard';
+import { ScrollContent } from '../common/ScrollContent';
+import { Section } from '../common/Section';
 import { SectionBlock } from '../common/SectionBlock';
 
 interface RestoreConfirmationProps {
@@ -21,6 +23,7 @@ export function RestoreConfirmation({
   onResult,
 }: RestoreConfirmationProps): ReactElement {
   const { language, t } = useTranslator();
+  const title = t('backup.summary.title');
   const countNames = [
     ...DDAY_COUNT_NAMES,
     ...PHOTO_COUNT_NAMES.filter((name) => summary[name] > 0),
@@ -29,15 +32,16 @@ export function RestoreConfirmation({
     summary.missingPhotoCount > 0 && t('backup.summary.missingPhotoHint'),
     settings && t('backup.summary.settingsHint'),
   ].filter(Boolean);
+  useAnnouncement(title);
 
   return (
-    <ModalCard
-      title={t('backup.summary.title')}
-      confirmLabel={t('backup.restore.title')}
-      onConfirm={() => onResult(true)}
-      onClose={() => onResult(false)}
-    >
-      <ScrollView>
+    <ScrollContent>
+      <Section footer={hints.length > 0 ? hints.join('\n') : undefined}>
+        <SectionBlock>
+          <AppText accessibilityRole="header" variant="heading" isBold>
+            {title}
+          </AppText>
+        </SectionBlock>
         {countNames.map((name) => (
           <InfoRow
             key={name}
@@ -45,14 +49,9 @@ export function RestoreConfirmation({
             value={summary[name].toLocaleString(language)}
           />
         ))}
-        {hints.length > 0 && (
-          <SectionBlock>
-            <AppText variant="label" color="textSecondary">
-              {hints.join('\n')}
-            </AppText>
-          </SectionBlock>
-        )}
-      </ScrollView>
-    </ModalCard>
+      </Section>
+      <ActionButton label={t('backup.restore.title')} onPress={() => onResult(true)} />
+      <ActionButton variant="plain" label={t('actions.cancel')} onPress={() => onResult(false)} />
+    </ScrollContent>
   );
 }
