@@ -11,6 +11,11 @@
   scroll-snap-align: center;
 }
 
+/* react-native-web ignores thumbColor while a switch is on. */
+[role='switch'] div:has(+ input:checked) {
+  background-color: white !important;
+}
+
 input,
 textarea {
   outline: none;

@@ -75,6 +75,8 @@ const withConfigurationActivityAttributes = (config) =>
       configurationActivity.$[attribute] = mainActivity.$[attribute];
     }
     configurationActivity.$['android:theme'] = '@style/AppTheme';
+    // Both React roots share BackHandler, so this one must not stay mounted behind the app.
+    configurationActivity.$['android:noHistory'] = 'true';
     return modConfig;
   });
 

@@ -15,13 +15,13 @@ export function useCalendarContents(): { state: CalendarState; retryLoad(): void
   const { t } = useTranslator();
   const [state, setState] = useState<CalendarState>({ status: 'loading' });
 
-  async function readState(isGranted: boolean): Promise<CalendarState> {
+  async function readCalendarState(isGranted: boolean): Promise<CalendarState> {
     if (!isGranted) return { status: 'denied' };
     return { status: 'loaded', ...(await readCalendarContents(services, t('import.untitled'))) };
   }
 
   function loadContents(permission: Promise<boolean>): void {
-    permission.then(readState).then(setState, (error: unknown) => {
+    permission.then(readCalendarState).then(setState, (error: unknown) => {
       services.logError('readCalendarContents failed', error);
       setState({ status: 'failed' });
     });

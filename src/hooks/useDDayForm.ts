@@ -2,6 +2,7 @@ import { nanoid } from 'nanoid/non-secure';
 import { useState } from 'react';
 import * as v from 'valibot';
 
+import { NO_PHOTO } from '../constants/photo';
 import { useServices } from '../contexts/ServicesContext';
 import { useSystemState } from '../contexts/SystemStateContext';
 import { discardPhoto } from '../services/photos';
@@ -9,8 +10,9 @@ import { saveDDay } from '../store/ddayThunks';
 import type { DDayDraft } from '../types/dday';
 import type { EditorParams } from '../types/navigation';
 import type { PhotoFields } from '../types/photo';
-import { createEmptyDraft, hasDifferentFields } from '../utils/ddayDraft';
+import { createEmptyDraft } from '../utils/ddayDraft';
 import { clampToSupportedDates } from '../utils/localDate';
+import { hasDifferentFields } from '../utils/objects';
 import { ddayDraftSchema } from '../utils/schemas';
 import { useDDay } from './useAppStore';
 import { useUnsavedChangesGuard } from './useUnsavedChangesGuard';
@@ -36,12 +38,15 @@ export function useDDayForm(params: EditorParams): DDayForm {
   const [ddayId] = useState(() => params.ddayId ?? nanoid());
   const storedDDay = useDDay(ddayId);
   const [isNew] = useState(storedDDay === null);
-  const [emptyDraft] = useState(() =>
-    createEmptyDraft(params.initialDate ?? clampToSupportedDates(today)),
+  // A link can open Detail above this form and delete the D-day. Save then creates it again.
+  const [initialDraft] = useState<DDayDraft>(() =>
+    storedDDay
+      ? { ...storedDDay, ...NO_PHOTO }
+      : createEmptyDraft(params.initialDate ?? clampToSupportedDates(today)),
   );
   const [changes, setChanges] = useState<Partial<DDayDraft>>(params.restoredDraft ?? {});
 
-  const baseDraft = storedDDay ?? emptyDraft;
+  const baseDraft = storedDDay ?? initialDraft;
   const editedDraft = { ...baseDraft, ...changes };
   const draft =
     params.framedPhoto?.photoUri === editedDraft.photoUri

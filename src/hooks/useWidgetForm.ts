@@ -4,12 +4,14 @@ import { DEFAULT_WIDGET_STYLE } from '../constants/widget';
 import { useServices } from '../contexts/ServicesContext';
 import { findWidgetDraft } from '../services/widgets/widgetConfigs';
 import type { WidgetDraft } from '../types/widget';
-import { hasDifferentFields } from '../utils/ddayDraft';
+import { hasDifferentFields } from '../utils/objects';
 import { useDDay } from './useAppStore';
 import { useSortedDDays } from './useSortedDDays';
 import { useWriteErrorHandler } from './useWrite';
 
 export interface WidgetForm {
+  /** Undefined for a new widget. */
+  widgetId?: string;
   draft: WidgetDraft;
   hasChanges: boolean;
   canSubmit: boolean;
@@ -45,6 +47,7 @@ export function useWidgetForm(widgetId?: string, ddayId?: string): WidgetForm {
   };
   const draft = { ...baseDraft, ...changes };
   return {
+    widgetId,
     draft,
     hasChanges: !isSubmitted && hasDifferentFields(baseDraft, changes),
     canSubmit: !isSubmitted && draft.ddayId !== null,

@@ -3,6 +3,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo, useState, type ReactElement } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 
+import { ErrorBoundary } from '../components/app/ErrorBoundary';
 import { useTheme } from '../contexts/ThemeContext';
 import { useMaintenance } from '../hooks/useMaintenance';
 import { AboutScreen } from '../screens/AboutScreen';
@@ -40,31 +41,38 @@ export function RootNavigator(): ReactElement {
 
   return (
     <NavigationContainer theme={navigationTheme} onReady={() => setIsReady(true)}>
-      {/* A full-screen back swipe would take drags from sliders, the month grid and the widget text. */}
-      <Stack.Navigator
-        screenOptions={{
-          headerShown: false,
-          fullScreenGestureEnabled: false,
-          animation: isMotionReduced ? 'none' : 'default',
-        }}
-      >
-        <Stack.Screen name="List" component={ListScreen} />
-        <Stack.Screen name="Calendar" component={CalendarScreen} options={{ animation: 'none' }} />
-        <Stack.Screen name="Detail" component={DetailScreen} />
-        <Stack.Screen name="Editor" component={EditorScreen} />
-        <Stack.Screen
-          name="PhotoFramer"
-          component={PhotoFramerScreen}
-          options={{ gestureEnabled: false }}
-        />
-        <Stack.Screen name="Import" component={ImportScreen} />
-        <Stack.Screen name="Settings" component={SettingsScreen} />
-        <Stack.Screen name="Widgets" component={WidgetsScreen} />
-        <Stack.Screen name="WidgetEditor" component={WidgetEditorScreen} />
-        <Stack.Screen name="Backup" component={BackupScreen} />
-        <Stack.Screen name="About" component={AboutScreen} />
-        <Stack.Screen name="Licenses" component={LicensesScreen} />
-      </Stack.Navigator>
+      {/* Retry remounts only the screens, so the launch link does not reopen the one that threw. */}
+      <ErrorBoundary>
+        {/* A full-screen back swipe would take drags from sliders, the month grid and the widget text. */}
+        <Stack.Navigator
+          screenOptions={{
+            headerShown: false,
+            fullScreenGestureEnabled: false,
+            animation: isMotionReduced ? 'none' : 'default',
+          }}
+        >
+          <Stack.Screen name="List" component={ListScreen} />
+          <Stack.Screen
+            name="Calendar"
+            component={CalendarScreen}
+            options={{ animation: 'none' }}
+          />
+          <Stack.Screen name="Detail" component={DetailScreen} />
+          <Stack.Screen name="Editor" component={EditorScreen} />
+          <Stack.Screen
+            name="PhotoFramer"
+            component={PhotoFramerScreen}
+            options={{ gestureEnabled: false }}
+          />
+          <Stack.Screen name="Import" component={ImportScreen} />
+          <Stack.Screen name="Settings" component={SettingsScreen} />
+          <Stack.Screen name="Widgets" component={WidgetsScreen} />
+          <Stack.Screen name="WidgetEditor" component={WidgetEditorScreen} />
+          <Stack.Screen name="Backup" component={BackupScreen} />
+          <Stack.Screen name="About" component={AboutScreen} />
+          <Stack.Screen name="Licenses" component={LicensesScreen} />
+        </Stack.Navigator>
+      </ErrorBoundary>
       {isReady && <StartupEffects />}
     </NavigationContainer>
   );

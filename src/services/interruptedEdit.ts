@@ -50,11 +50,12 @@ export async function pickPhotoForDraft(
 export async function takeInterruptedEdit(services: AppServices): Promise<EditorParams | null> {
   const { database, clock, photoPicker, createdPhotoUris } = services;
   const pendingEdit = readPendingDraft(database, 'editor', pendingEditSchema, clock.getEpochMs());
+  // An expired draft is deleted too, because it holds the user's text.
+  deletePendingDraft(database, 'editor');
   if (!pendingEdit) return null;
 
   const { ddayId, draft } = pendingEdit;
   if (draft.photoUri !== null) createdPhotoUris.add(draft.photoUri);
-  deletePendingDraft(database, 'editor');
   const editorParams: EditorParams = { ddayId, restoredDraft: draft };
   await runOptionalTask(services, 'getPendingPhoto', async () => {
     editorParams.pendingPhoto = (await photoPicker.getPendingPhoto()) ?? undefined;

@@ -18,14 +18,6 @@ export function createEmptyDraft(date: LocalDate): DDayDraft {
   return { title: '', date, note: '', ...NO_PHOTO, ...DEFAULT_OPTIONS };
 }
 
-/** Whether any field of `fields` has another value in `draft`. */
-export function hasDifferentFields<Draft extends object>(
-  draft: Draft,
-  fields: Partial<Draft>,
-): boolean {
-  return JSON.stringify({ ...draft, ...fields }) !== JSON.stringify(draft);
-}
-
 export function getFramedPhoto(fields: PhotoFields): FramedPhoto | null {
   const { photoUri, photoWidth, photoHeight, frameScale, frameOffsetX, frameOffsetY } = fields;
   if (photoUri === null || photoWidth === null || photoHeight === null) return null;

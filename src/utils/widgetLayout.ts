@@ -1,6 +1,12 @@
-import { MIN_WIDGET_TEXT_SIZE, WIDGET_CORNER_RADIUS, WIDGET_PADDING } from '../constants/widget';
+import {
+  MIN_WIDGET_TEXT_SIZE,
+  WIDGET_CORNER_RADIUS,
+  WIDGET_PADDING,
+  WIDGET_SIZE_NAMES,
+  WIDGET_SIZES,
+} from '../constants/widget';
 import type { Point, Rect, Size } from '../types/geometry';
-import type { TextPosition, WidgetLayout, WidgetStyle } from '../types/widget';
+import type { TextPosition, WidgetLayout, WidgetSizeName, WidgetStyle } from '../types/widget';
 import { clampNumber } from './number';
 
 // Tall enough for Korean, Japanese and Chinese glyphs and for stacked Vietnamese accents.
@@ -142,4 +148,11 @@ export function computeWidgetLayout(
   return isPhotoShown && style.layout === 'textOnPhoto'
     ? computeTextOnPhotoLayout(size, style)
     : computeStackedLayout(size, style.textSize, isPhotoShown);
+}
+
+export function findNearestSizeName({ width, height }: Size): WidgetSizeName {
+  const distances = WIDGET_SIZE_NAMES.map((sizeName) =>
+    Math.hypot(WIDGET_SIZES[sizeName].width - width, WIDGET_SIZES[sizeName].height - height),
+  );
+  return WIDGET_SIZE_NAMES[distances.indexOf(Math.min(...distances))];
 }

@@ -65,14 +65,14 @@ describe('listCalendars', () => {
 });
 
 describe('listEvents', () => {
-  function listEvent(fields) {
+  function listEventsWithFields(fields) {
     // A native event's fields are on its prototype, so a spread would copy none of them.
     CalendarNext.listEvents.mockResolvedValue([Object.create(buildEvent(fields))]);
     return calendarSource.listEvents('personal', 0, 86_400_000);
   }
 
   test('queries one calendar between two ISO instants, and returns plain objects', async () => {
-    expect(await listEvent()).toStrictEqual([buildEvent()]);
+    expect(await listEventsWithFields()).toStrictEqual([buildEvent()]);
     expect(CalendarNext.listEvents).toHaveBeenCalledWith(
       ['personal'],
       '1970-01-01T00:00:00.000Z',
@@ -81,7 +81,7 @@ describe('listEvents', () => {
   });
 
   test('converts an undefined title and notes to null', async () => {
-    expect(await listEvent({ title: undefined, notes: undefined })).toMatchObject([
+    expect(await listEventsWithFields({ title: undefined, notes: undefined })).toMatchObject([
       { title: null, notes: null },
     ]);
   });
@@ -93,7 +93,9 @@ describe('listEvents', () => {
       const formatter = new Intl.NumberFormat('en', { numberingSystem });
       const startDate = expectedStartDate.replace(/\d/g, (digit) => formatter.format(digit));
 
-      expect(await listEvent({ startDate })).toMatchObject([{ startDate: expectedStartDate }]);
+      expect(await listEventsWithFields({ startDate })).toMatchObject([
+        { startDate: expectedStartDate },
+      ]);
     },
   );
 

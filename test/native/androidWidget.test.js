@@ -79,6 +79,10 @@ describe('the configuration activity', () => {
     expect(configurationActivity.$[attribute]).toContain(expectedValue);
   });
 
+  test('finishes when the user leaves it', () => {
+    expect(configurationActivity.$['android:noHistory']).toBe('true');
+  });
+
   test('has an AppCompat theme with no splash resource', async () => {
     const styles = (await readResource('values/styles')).style;
     const theme = styles.find(

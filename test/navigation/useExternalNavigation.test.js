@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import { listDDays } from '../../src/services/database/ddayRepository';
 import { buildWidgetConfig } from '../support/builders';
 import { synchronizeDevice } from '../support/headlessApp';
 import { createReminderDevice, listPendingNotifications } from '../support/reminders';
@@ -65,7 +66,7 @@ test('the link of an iOS widget with nothing saved opens an editor that creates 
   expect(device.widgetHost.snapshot.widgets).toMatchObject([{ displayName: 'Exam' }]);
 });
 
-test('a link over an open form asks nothing, and Back returns to the typed text', async () => {
+test('a link over an open form shows no confirmation dialog, and Back returns to the typed text', async () => {
   const device = await openEditor();
   enterText('Name', 'Unsaved name');
 
@@ -109,4 +110,35 @@ test('the root link leaves the current screen open', async () => {
   await openLink(await renderApp(WIDGET_SEED), 'tillsince://');
 
   expect(getRowTitles()).toEqual(['Exam', 'Trip']);
+});
+
+test('Save keeps the date and the note of a D-day that a link deleted above its Editor', async () => {
+  const device = await openEditor({ date: '2030-01-20', note: 'Room 4' });
+  enterText('Name', 'Final exam');
+  await openLink(device, 'tillsince://dday/exam');
+  device.dialogs.confirmDestructiveAction.mockResolvedValueOnce(true).mockResolvedValueOnce(false);
+  await pressButton('Delete');
+  await pressButton('Back');
+
+  await pressButton('Save');
+
+  expect(listDDays(device.database)).toMatchObject([
+    { title: 'Final exam', date: '2030-01-20', note: 'Room 4' },
+  ]);
+});
+
+test('Retry after a render error returns to the List without asking for the launch link again', async () => {
+  const device = await renderApp(WIDGET_SEED);
+  const subscribeToLinks = jest.spyOn(device.appEvents, 'subscribeToLinks');
+  const hasPhoto = jest.spyOn(device.photoStorage, 'hasPhoto').mockImplementation(() => {
+    throw new Error('hasPhoto failed');
+  });
+  console.error.mockImplementation(() => {});
+  await openLink(device, 'tillsince://dday/exam');
+  hasPhoto.mockRestore();
+
+  await pressButton('Retry');
+
+  expect(getRowTitles()).toContain('Exam');
+  expect(subscribeToLinks).not.toHaveBeenCalled();
 });

@@ -151,7 +151,7 @@ describe('export', () => {
 });
 
 describe('restore', () => {
-  test('shows the counts to add, update and leave alone; Cancel changes nothing', async () => {
+  test('shows the added, updated and unchanged counts; Cancel changes nothing', async () => {
     const device = await renderBackupScreen({ ddays: buildDDays(['A', 'B', 'C']) });
     const expectedData = readStoredData(device);
     const ddays = [

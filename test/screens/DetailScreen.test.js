@@ -8,7 +8,7 @@ import { getRowTitles, pressButton } from '../support/userActions';
 
 function getMilestoneLabels() {
   return screen
-    .queryAllByLabelText(/^(D-100|Day \d+|\d+ years?), /)
+    .queryAllByLabelText(/^(100 days before|Day \d+|\d+ years?), /)
     .map((row) => row.props.accessibilityLabel);
 }
 
@@ -69,7 +69,7 @@ describe('milestones', () => {
     await openDetail({ date: '2027-05-01' }, { settings: { defaultCountFromOne: true } });
 
     expect(getMilestoneLabels()).toEqual([
-      'D-100, Thu, Jan 21, 2027, 14 days left',
+      '100 days before, Thu, Jan 21, 2027, 14 days left',
       'Day 100, Sun, Aug 8, 2027, 213 days left',
       'Day 200, Tue, Nov 16, 2027, 313 days left',
     ]);

@@ -129,10 +129,10 @@ describe('text position', () => {
 });
 
 test.each([
-  ['Text size', 'increment', { textSize: 31 }, { textSize: 32 }],
-  ['Text size', 'decrement', { textSize: 11 }, { textSize: 10 }],
-  ['Background opacity', 'increment', { bgOpacity: 85 }, { bgOpacity: 100 }],
-  ['Background opacity', 'decrement', { bgOpacity: 15 }, { bgOpacity: 0 }],
+  ['Text size', 'Increase', { textSize: 31 }, { textSize: 32 }],
+  ['Text size', 'Decrease', { textSize: 11 }, { textSize: 10 }],
+  ['Background opacity', 'Increase', { bgOpacity: 85 }, { bgOpacity: 100 }],
+  ['Background opacity', 'Decrease', { bgOpacity: 15 }, { bgOpacity: 0 }],
 ])('%s: two %s actions from %j stop at %j', async (name, actionName, style, expectedStyle) => {
   const device = await openWidgetEditor({ widgets: [buildWidgetConfig(style)] });
 
@@ -276,4 +276,14 @@ describe("Detail's Add widget", () => {
     expect(screen.queryByText(STEPS_TITLE, { includeHiddenElements: true })).toBeNull();
     expect(getButton('Edit')).toBeVisible();
   });
+});
+
+test('the preview of an Android widget has the size that the launcher gave it', async () => {
+  const device = await openWidgets();
+  device.widgetHost.instanceSizes.set(EXAM_WIDGET.widgetId, { width: 300, height: 110 });
+
+  await pressButton('Exam');
+
+  expect(getPreview()).toHaveStyle({ width: 300, height: 110 });
+  expect(screen.getByRole('radio', { name: 'Medium' })).toBeChecked();
 });

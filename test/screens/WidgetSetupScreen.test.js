@@ -76,7 +76,7 @@ describe.each([
   ['Cancel', () => pressButton('Cancel')],
   ['the back button', pressBackButton],
 ])('%s', (_description, cancelSetup) => {
-  test('reports cancel without a question, and leaves no row or image', async () => {
+  test('reports cancel without a confirmation dialog, and leaves no row or image', async () => {
     const { device, onResult } = await setUpNewWidget();
 
     await cancelSetup();

@@ -20,7 +20,7 @@ describe.each([
     expect(isWithinLength(grapheme.repeat(61), 60)).toBe(false);
   });
 
-  test('truncateGraphemes keeps 60 whole ones of 61', () => {
+  test('truncateGraphemes keeps 60 of 61 graphemes', () => {
     expect(truncateGraphemes(grapheme.repeat(61), 60)).toBe(grapheme.repeat(60));
   });
 });

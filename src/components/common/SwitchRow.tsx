@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 import { StyleSheet, Switch, View } from 'react-native';
 
 import { useTheme } from '../../contexts/ThemeContext';
-import { OVERLAY_COLORS } from '../../theme/colors';
 import { RowContent, type RowTexts } from './RowContent';
 import { Touchable } from './Touchable';
 
@@ -18,8 +17,8 @@ export function SwitchRow({ isOn, onChange, ...texts }: SwitchRowProps): ReactEl
     <View aria-hidden style={styles.indicator}>
       <Switch
         value={isOn}
-        trackColor={{ false: colors.textSecondary, true: colors.accent }}
-        thumbColor={OVERLAY_COLORS.outline}
+        trackColor={{ false: colors.border, true: colors.accent }}
+        thumbColor={isOn ? colors.textInverse : colors.textSecondary}
       />
     </View>
   );

@@ -28,6 +28,11 @@ export function MilestoneSection({ dday }: { dday: DDay }): ReactElement | null 
         <InfoRow
           key={`${milestone.kind}-${milestone.value}`}
           label={formatMilestoneName(milestone, t)}
+          spokenLabel={
+            milestone.kind === 'countdown'
+              ? t('reminders.daysBefore', { count: milestone.value })
+              : undefined
+          }
           description={formatDate(milestone.date, 'mediumWithWeekday', language)}
           value={formatDistance(milestone.date, today, t)}
         />

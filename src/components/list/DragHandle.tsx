@@ -1,8 +1,11 @@
 import type { ReactElement } from 'react';
+import { AccessibilityInfo } from 'react-native';
+import { useStore } from 'react-redux';
 
 import { useTranslator } from '../../hooks/useTranslator';
 import { useWrite } from '../../hooks/useWrite';
 import { moveDDay } from '../../store/ddayThunks';
+import type { RootState } from '../../store/state';
 import type { DDay } from '../../types/dday';
 import { Icon } from '../common/Icon';
 import { Touchable } from '../common/Touchable';
@@ -15,6 +18,16 @@ interface DragHandleProps {
 export function DragHandle({ dday, onDragStart }: DragHandleProps): ReactElement {
   const { t } = useTranslator();
   const runWrite = useWrite();
+  const store = useStore<RootState>();
+
+  function moveRow(indexOffset: number): void {
+    if (!runWrite(moveDDay(dday.id, indexOffset))) return;
+    const { ddays } = store.getState();
+    AccessibilityInfo.announceForAccessibility(
+      t('list.position', { position: ddays.indexOf(dday) + 1, total: ddays.length }),
+    );
+  }
+
   return (
     <Touchable
       testID="drag-handle"
@@ -24,7 +37,7 @@ export function DragHandle({ dday, onDragStart }: DragHandleProps): ReactElement
         { name: 'moveDown', label: t('list.moveDown') },
       ]}
       onAccessibilityAction={({ nativeEvent }) =>
-        runWrite(moveDDay(dday.id, nativeEvent.actionName === 'moveUp' ? -1 : 1))
+        moveRow(nativeEvent.actionName === 'moveUp' ? -1 : 1)
       }
       onPressIn={onDragStart}
     >

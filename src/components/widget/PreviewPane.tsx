@@ -7,8 +7,10 @@ import { useLayoutSize } from '../../hooks/useLayoutSize';
 import { useTranslator } from '../../hooks/useTranslator';
 import { useWidgetContent } from '../../hooks/useWidgetContent';
 import type { WidgetForm } from '../../hooks/useWidgetForm';
+import { useWidgetInstanceSize } from '../../hooks/useWidgetInstanceSize';
 import { SPACING } from '../../theme/spacing';
 import type { WidgetSizeName } from '../../types/widget';
+import { findNearestSizeName } from '../../utils/widgetLayout';
 import { Card } from '../common/Card';
 import { SegmentedControl } from '../common/SegmentedControl';
 import { Checkerboard } from './Checkerboard';
@@ -17,13 +19,21 @@ import { WidgetView } from './WidgetView';
 const WINDOW_HEIGHT_RATIO = 0.3;
 const BACKDROP_PADDING = SPACING.md;
 
-export function PreviewPane({ form: { draft, changeDraft } }: { form: WidgetForm }): ReactElement {
+export function PreviewPane({
+  form: { widgetId, draft, changeDraft },
+}: {
+  form: WidgetForm;
+}): ReactElement {
   const { colorScheme } = useTheme();
   const { t } = useTranslator();
   const window = useWindowDimensions();
   const [backdropSize, handleBackdropLayout] = useLayoutSize();
-  const [sizeName, setSizeName] = useState<WidgetSizeName>('small');
-  const size = WIDGET_SIZES[sizeName];
+  // A launcher's cells have their own shape, so a widget's real size replaces the nearest option.
+  const instanceSize = useWidgetInstanceSize(widgetId) ?? WIDGET_SIZES.small;
+  const instanceSizeName = findNearestSizeName(instanceSize);
+  const [chosenSizeName, setChosenSizeName] = useState<WidgetSizeName | null>(null);
+  const sizeName = chosenSizeName ?? instanceSizeName;
+  const size = sizeName === instanceSizeName ? instanceSize : WIDGET_SIZES[sizeName];
   const content = useWidgetContent(draft, size);
 
   const height = window.height * WINDOW_HEIGHT_RATIO;
@@ -50,7 +60,7 @@ export function PreviewPane({ form: { draft, changeDraft } }: { form: WidgetForm
         options={WIDGET_SIZE_NAMES}
         value={sizeName}
         formatOption={(option) => t(`widget.sizes.${option}`)}
-        onChange={setSizeName}
+        onChange={setChosenSizeName}
       />
     </View>
   );

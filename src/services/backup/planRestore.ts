@@ -37,7 +37,7 @@ export interface RestorePlan {
  * Where the two sets of defaults differ, turns the backup's default into an override, so that the
  * count does not shift. For an existing D-day it only keeps an override that an earlier restore set.
  */
-function pinDefaults(
+function convertDefaultsToOverrides(
   dday: PortableDDay,
   existing: DDay | undefined,
   backupDefaults: CountDefaults,
@@ -122,7 +122,12 @@ export function planRestore(services: AppServices, backup: OpenedBackup): Restor
     }
     plan.hasReminders ||= dday.reminderOffsets.length > 0;
     plan.ddaysToWrite.push({
-      ...pinDefaults(dday, existing, backup.settings, plan.settings ?? phoneSettings),
+      ...convertDefaultsToOverrides(
+        dday,
+        existing,
+        backup.settings,
+        plan.settings ?? phoneSettings,
+      ),
       ...photo,
       sourceEventId: existing?.sourceEventId ?? null,
     });

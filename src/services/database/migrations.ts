@@ -90,5 +90,6 @@ export function migrateDatabase(database: SqlDatabase): void {
       database.executeScript(`${MIGRATIONS[index]} PRAGMA user_version = ${index + 1};`);
     });
   }
-  database.executeScript('PRAGMA foreign_keys = ON');
+  // secure_delete overwrites deleted text, which would otherwise stay in the file's free pages.
+  database.executeScript('PRAGMA foreign_keys = ON; PRAGMA secure_delete = ON');
 }

@@ -93,7 +93,7 @@ describe('pinning on Android', () => {
     });
   });
 
-  test('a failed pin request resolves to false, and a widget added by hand adopts the draft', async () => {
+  test('a failed pin request resolves to false, and a widget added from the launcher adopts the draft', async () => {
     const device = await createWidgetDevice();
     failNextCall(device, device.widgetHost, 'requestPin');
 

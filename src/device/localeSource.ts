@@ -1,13 +1,6 @@
 import { getCalendars, getLocales } from 'expo-localization';
 
-import type { Clock, LocaleSource } from '../types/device';
-
-export const clock: Clock = {
-  getEpochMs: () => Date.now(),
-  // Hermes caches its own time zone, which is therefore only the fallback.
-  getTimeZone: () =>
-    getCalendars()[0].timeZone ?? new Intl.DateTimeFormat().resolvedOptions().timeZone,
-};
+import type { LocaleSource } from '../types/device';
 
 export const localeSource: LocaleSource = {
   getLanguageTags: () => getLocales().map((locale) => locale.languageTag),
