@@ -67,11 +67,6 @@ module.exports = defineConfig([
       ],
       'no-restricted-imports': [
         'error',
-        {
-          name: '@internationalized/date',
-          importNames: ['today', 'now', 'getLocalTimeZone'],
-          message: 'Read the instant and the time zone from Clock.',
-        },
         { name: '@expo/vector-icons', message: 'The root import bundles every icon font.' },
       ],
     },

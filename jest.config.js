@@ -23,6 +23,7 @@ module.exports = {
     '/node_modules/@react-native/babel-preset/',
   ],
   moduleNameMapper: {
+    '^@badrap/valita$': require.resolve('@badrap/valita'),
     '^react-native-draggable-flatlist$': 'react-native-draggable-flatlist/src',
   },
   // The first render in a worker transforms React Native, which takes tens of seconds on two cores.

@@ -1,6 +1,5 @@
 import { nanoid } from 'nanoid/non-secure';
 import { useState } from 'react';
-import * as v from 'valibot';
 
 import { NO_PHOTO } from '../constants/photo';
 import { useServices } from '../contexts/ServicesContext';
@@ -13,7 +12,7 @@ import type { PhotoFields } from '../types/photo';
 import { createEmptyDraft } from '../utils/ddayDraft';
 import { clampToSupportedDates } from '../utils/localDate';
 import { hasDifferentFields } from '../utils/objects';
-import { ddayDraftSchema } from '../utils/schemas';
+import { ddayDraftSchema, STRIP_UNKNOWN_KEYS } from '../utils/schemas';
 import { useDDay } from './useAppStore';
 import { useUnsavedChangesGuard } from './useUnsavedChangesGuard';
 import { useWrite } from './useWrite';
@@ -52,7 +51,8 @@ export function useDDayForm(params: EditorParams): DDayForm {
     params.framedPhoto?.photoUri === editedDraft.photoUri
       ? { ...editedDraft, ...params.framedPhoto }
       : editedDraft;
-  const { issues = [] } = v.safeParse(ddayDraftSchema, draft);
+  const validation = ddayDraftSchema.try(draft, STRIP_UNKNOWN_KEYS);
+  const invalidFields = validation.ok ? [] : validation.issues.map(({ path }) => path[0]);
 
   function discardUnsavedPhoto(): void {
     if (draft.photoUri !== baseDraft.photoUri) discardPhoto(services, draft.photoUri);
@@ -71,8 +71,8 @@ export function useDDayForm(params: EditorParams): DDayForm {
     ddayId,
     draft,
     isNew,
-    isValid: issues.length === 0,
-    hasError: (field) => field in changes && issues.some((issue) => v.getDotPath(issue) === field),
+    isValid: validation.ok,
+    hasError: (field) => field in changes && invalidFields.includes(field),
     changeDraft,
     replacePhoto: (photo) => {
       discardUnsavedPhoto();

@@ -1,5 +1,5 @@
 // Android may destroy the activity, and the Editor's form with it, while the photo picker is open.
-import * as v from 'valibot';
+import * as v from '@badrap/valita';
 
 import { MINUTE_MS } from '../constants/time';
 import type { DDayDraft } from '../types/dday';
@@ -19,7 +19,7 @@ const DRAFT_LIFETIME_MS = 60 * MINUTE_MS;
 // The text of an unfinished form may be empty or too long.
 const pendingEditSchema = v.object({
   ddayId: idSchema,
-  draft: v.object({ ...ddayDraftSchema.entries, title: v.string(), note: v.string() }),
+  draft: ddayDraftSchema.extend({ title: v.string(), note: v.string() }),
 });
 
 /** Opens the photo picker, and stores the form for as long as the picker is open. */

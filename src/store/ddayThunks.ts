@@ -1,5 +1,4 @@
 import { nanoid } from 'nanoid/non-secure';
-import * as v from 'valibot';
 
 import { convertCandidateToDraft } from '../services/calendarImport';
 import { deleteDDayRow, updateSortOrder, upsertDDays } from '../services/database/ddayRepository';
@@ -10,7 +9,7 @@ import type { DDay, DDayDraft } from '../types/dday';
 import { getTimestamp } from '../utils/localDate';
 import { clampNumber } from '../utils/number';
 import { moveItem } from '../utils/ordering';
-import { ddayDraftSchema } from '../utils/schemas';
+import { ddayDraftSchema, STRIP_UNKNOWN_KEYS } from '../utils/schemas';
 import { selectDDay } from './selectors';
 import { changesCommitted, type AppThunk } from './state';
 
@@ -23,7 +22,7 @@ export function saveDDay(id: string, draft: DDayDraft): AppThunk {
     const minimumEpochMs = previous ? Date.parse(previous.updatedAt) + 1 : 0;
     const timestamp = new Date(Math.max(clock.getEpochMs(), minimumEpochMs)).toISOString();
     const saved: DDay = {
-      ...v.parse(ddayDraftSchema, draft),
+      ...ddayDraftSchema.parse(draft, STRIP_UNKNOWN_KEYS),
       id,
       sourceEventId: previous?.sourceEventId ?? null,
       createdAt: previous?.createdAt ?? timestamp,

@@ -1,5 +1,3 @@
-import { CalendarDate, parseDate } from '@internationalized/date';
-
 import { MAX_DATE, MIN_DATE } from '../constants/limits';
 import { DAY_MS, MINUTE_MS } from '../constants/time';
 import type { DateParts, LocalDate, LocalTime } from '../types/date';
@@ -96,7 +94,8 @@ export function addDays(date: LocalDate, dayCount: number): LocalDate {
 
 /** Clamps the day to the length of the resulting month. */
 export function addMonths(date: LocalDate, monthCount: number): LocalDate {
-  return parseDate(date).add({ months: monthCount }).toString();
+  const { year, month, day } = getDateParts(date);
+  return createLocalDate({ year, month: month + monthCount, day });
 }
 
 export function getDateParts(date: LocalDate): DateParts {
@@ -104,9 +103,11 @@ export function getDateParts(date: LocalDate): DateParts {
   return { year, month, day };
 }
 
-/** Clamps `day` to the length of the month. */
+/** Clamps `day` to the length of the month. A `month` outside 1 to 12 carries into the year. */
 export function createLocalDate({ year, month, day }: DateParts): LocalDate {
-  return new CalendarDate(year, month, day).toString();
+  // Day 0 of the next month is the last day of this one.
+  const epochMs = Math.min(Date.UTC(year, month - 1, day), Date.UTC(year, month, 0));
+  return convertFromEpochDay(epochMs / DAY_MS);
 }
 
 /** Whether `text` is a YYYY-MM-DD date that exists and is within the supported years. */

@@ -42,14 +42,8 @@ function createGregorianSeries(firstDate: LocalDate, monthsPerPeriod: number): O
   const first = getDateParts(firstDate);
   return {
     lastIndex: Infinity,
-    getOccurrence: (index) => {
-      const monthOffset = first.month - 1 + index * monthsPerPeriod;
-      return createLocalDate({
-        year: first.year + Math.floor(monthOffset / 12),
-        month: (monthOffset % 12) + 1,
-        day: first.day,
-      });
-    },
+    getOccurrence: (index) =>
+      createLocalDate({ ...first, month: first.month + index * monthsPerPeriod }),
     getPeriodIndex: (date) => {
       const { year, month } = getDateParts(date);
       return Math.floor(((year - first.year) * 12 + month - first.month) / monthsPerPeriod);

@@ -32,8 +32,11 @@ describe.each(['android', 'ios'])('the %s bundle', (platform) => {
   });
 });
 
-test('Android bytecode is at most 4.6 MB', () => {
-  const byteCount = readExportedFile(fileMetadata.android.bundle).length;
+test('Android bytecode is at most 4.6 MB with its debug information', () => {
+  // Without --source-maps, the debug information stays in the bytecode.
+  runExpo(['export', '--platform', 'android', '--output-dir', 'dist/embedded']);
+  const { bundle } = JSON.parse(readText('dist/embedded/metadata.json')).fileMetadata.android;
+  const byteCount = readExportedFile(`embedded/${bundle}`).length;
 
   expect(byteCount).toBeLessThanOrEqual(MAX_ANDROID_BYTECODE_BYTES);
 });

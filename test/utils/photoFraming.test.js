@@ -1,9 +1,8 @@
 import * as fc from 'fast-check';
-import * as v from 'valibot';
 
 import { computeCropRect } from '../../src/utils/cropRect';
 import { panFraming, zoomFraming } from '../../src/utils/photoFraming';
-import { ddayDraftSchema } from '../../src/utils/schemas';
+import { ddayDraftSchema, STRIP_UNKNOWN_KEYS } from '../../src/utils/schemas';
 import { buildDDay, buildPhoto } from '../support/builders';
 import {
   buildFraming,
@@ -96,7 +95,9 @@ test('every sequence of pans and zooms leaves no gap and passes ddayDraftSchema'
         const edgeX = Math.abs(framing.frameOffsetX) + width / photoSize.width / 2;
         const edgeY = Math.abs(framing.frameOffsetY) + height / photoSize.height / 2;
         expect(Math.max(edgeX, edgeY)).toBeLessThan(0.5 + 1e-9);
-        expect(v.is(ddayDraftSchema, buildDDay(buildPhoto(framing)))).toBe(true);
+        expect(ddayDraftSchema.try(buildDDay(buildPhoto(framing)), STRIP_UNKNOWN_KEYS).ok).toBe(
+          true,
+        );
       }
     }),
   );

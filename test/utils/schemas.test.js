@@ -1,8 +1,7 @@
-import * as v from 'valibot';
-
 import {
   ddayDraftSchema,
   portableSettingsSchema,
+  STRIP_UNKNOWN_KEYS,
   widgetDraftSchema,
 } from '../../src/utils/schemas';
 import { buildManifest } from '../support/backupArchives';
@@ -11,8 +10,8 @@ import { buildDDay, buildWidgetConfig } from '../support/builders';
 const FAMILY_EMOJI = '👨‍👩‍👧‍👦';
 
 function listInvalidFields(schema, input) {
-  const { issues = [] } = v.safeParse(schema, input, { abortPipeEarly: true });
-  return issues.map((issue) => issue.path[0].key);
+  const { issues = [] } = schema.try(input, STRIP_UNKNOWN_KEYS);
+  return issues.map(({ path }) => path.join('.'));
 }
 
 describe('ddayDraftSchema', () => {
@@ -21,7 +20,9 @@ describe('ddayDraftSchema', () => {
     ['note', ' A\r\nB\rC\0', ' A\nB\nC'],
     ['reminderOffsets', [30, 0, 30, 7], [0, 7, 30]],
   ])('normalizes %s %j to %j', (field, value, expectedValue) => {
-    expect(v.parse(ddayDraftSchema, buildDDay({ [field]: value }))[field]).toEqual(expectedValue);
+    expect(ddayDraftSchema.parse(buildDDay({ [field]: value }), STRIP_UNKNOWN_KEYS)[field]).toEqual(
+      expectedValue,
+    );
   });
 
   test.each([

@@ -1,11 +1,16 @@
-import * as v from 'valibot';
+import * as v from '@badrap/valita';
 
 import { BACKUP_FORMAT, BACKUP_VERSION, MAX_BACKUP_DDAY_COUNT } from '../../constants/backup';
 import { MAX_TITLE_LENGTH } from '../../constants/limits';
 import type { DDay } from '../../types/dday';
 import type { Settings } from '../../types/settings';
-import { isSupportedDate } from '../../utils/localDate';
-import { ddayDraftSchema, idSchema, portableSettingsSchema } from '../../utils/schemas';
+import {
+  ddayDraftSchema,
+  idSchema,
+  portableSettingsSchema,
+  STRIP_UNKNOWN_KEYS,
+  timestampSchema,
+} from '../../utils/schemas';
 import { truncateGraphemes } from '../../utils/text';
 import { BackupError } from './backupError';
 
@@ -17,18 +22,9 @@ export interface Manifest {
   ddays: PortableDDay[];
 }
 
-const timestampSchema = v.pipe(
-  v.string(),
-  v.isoTimestamp(),
-  // isoTimestamp accepts February 30, which Date converts to a day in March.
-  v.check((timestamp) => isSupportedDate(timestamp.slice(0, 10))),
-  v.toDate(),
-  v.transform((instant) => instant.toISOString()),
-);
-
 const headerSchema = v.object({
   format: v.literal(BACKUP_FORMAT),
-  version: v.optional(v.unknown()),
+  version: v.unknown().optional(),
 });
 
 const bodySchema = v.object({
@@ -37,22 +33,14 @@ const bodySchema = v.object({
   ddays: v.array(v.unknown()),
 });
 
-const ddaySchema = v.pipe(
-  v.object({
-    id: idSchema,
-    ...ddayDraftSchema.entries,
-    createdAt: timestampSchema,
-    updatedAt: timestampSchema,
-  }),
-  v.forward(
-    v.check(({ photoUri, photoWidth }) => (photoUri === null) === (photoWidth === null)),
-    ['photoWidth'],
-  ),
-  v.forward(
-    v.check(({ photoUri, photoHeight }) => (photoUri === null) === (photoHeight === null)),
-    ['photoHeight'],
-  ),
-);
+const ddaySchema = ddayDraftSchema
+  .extend({ id: idSchema, createdAt: timestampSchema, updatedAt: timestampSchema })
+  .assert((dday) => (dday.photoUri === null) === (dday.photoWidth === null), {
+    path: ['photoWidth'],
+  })
+  .assert((dday) => (dday.photoUri === null) === (dday.photoHeight === null), {
+    path: ['photoHeight'],
+  });
 
 export function serializeManifest(
   ddays: readonly DDay[],
@@ -60,7 +48,7 @@ export function serializeManifest(
   createdAt: string,
 ): string {
   const manifest: Manifest = {
-    settings: v.parse(portableSettingsSchema, settings),
+    settings: portableSettingsSchema.parse(settings, STRIP_UNKNOWN_KEYS),
     ddays: ddays.map(({ sourceEventId, ...portableDDay }) => portableDDay),
   };
   return JSON.stringify(
@@ -80,9 +68,8 @@ function decodeJson(bytes: Uint8Array): unknown {
 }
 
 function createDDayError(input: unknown, index: number, field: string): BackupError {
-  const title = v.is(v.object({ title: v.string() }), input)
-    ? truncateGraphemes(input.title, MAX_TITLE_LENGTH)
-    : '';
+  const result = v.object({ title: v.string() }).try(input, STRIP_UNKNOWN_KEYS);
+  const title = result.ok ? truncateGraphemes(result.value.title, MAX_TITLE_LENGTH) : '';
   return new BackupError({ code: 'invalidDDay', position: index + 1, title, field });
 }
 
@@ -90,32 +77,32 @@ function parseDDays(inputs: readonly unknown[]): PortableDDay[] {
   const ids = new Set<string>();
   const photoUris = new Set<string | null>();
   return inputs.map((input, index) => {
-    const result = v.safeParse(ddaySchema, input, { abortEarly: true });
-    if (!result.success)
-      throw createDDayError(input, index, v.getDotPath(result.issues[0]) ?? 'ddays');
+    const result = ddaySchema.try(input, STRIP_UNKNOWN_KEYS);
+    if (!result.ok) throw createDDayError(input, index, result.issues[0].path.join('.') || 'ddays');
 
-    const { id, photoUri } = result.output;
+    const { id, photoUri } = result.value;
     if (ids.has(id)) throw createDDayError(input, index, 'id');
     if (photoUri !== null && photoUris.has(photoUri))
       throw createDDayError(input, index, 'photoUri');
     ids.add(id);
     photoUris.add(photoUri);
-    return result.output;
+    return result.value;
   });
 }
 
 /** Throws a BackupError that names the first problem in the manifest. */
 export function parseManifest(bytes: Uint8Array): Manifest {
   const json = decodeJson(bytes);
-  if (!v.is(headerSchema, json)) throw new BackupError({ code: 'notBackup' });
-  if (typeof json.version === 'number' && json.version > BACKUP_VERSION)
+  const header = headerSchema.try(json, STRIP_UNKNOWN_KEYS);
+  if (!header.ok) throw new BackupError({ code: 'notBackup' });
+  if (typeof header.value.version === 'number' && header.value.version > BACKUP_VERSION)
     throw new BackupError({ code: 'newerVersion' });
 
-  const body = v.safeParse(bodySchema, json, { abortEarly: true });
-  if (!body.success)
-    throw new BackupError({ code: 'invalidField', field: v.getDotPath(body.issues[0]) ?? '' });
-  if (body.output.ddays.length > MAX_BACKUP_DDAY_COUNT) {
+  const body = bodySchema.try(json, STRIP_UNKNOWN_KEYS);
+  if (!body.ok)
+    throw new BackupError({ code: 'invalidField', field: body.issues[0].path.join('.') });
+  if (body.value.ddays.length > MAX_BACKUP_DDAY_COUNT) {
     throw new BackupError({ code: 'tooManyDDays', limit: MAX_BACKUP_DDAY_COUNT });
   }
-  return { settings: body.output.settings, ddays: parseDDays(body.output.ddays) };
+  return { settings: body.value.settings, ddays: parseDDays(body.value.ddays) };
 }

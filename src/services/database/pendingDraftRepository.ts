@@ -1,7 +1,8 @@
 // A pending draft is a form that waits for system UI, during which Android may end the process.
-import * as v from 'valibot';
+import type { Type } from '@badrap/valita';
 
 import type { SqlDatabase } from '../../types/database';
+import { STRIP_UNKNOWN_KEYS } from '../../utils/schemas';
 
 type DraftKind = 'editor' | 'widget';
 
@@ -21,7 +22,7 @@ export function writePendingDraft(
 export function readPendingDraft<Draft>(
   database: SqlDatabase,
   kind: DraftKind,
-  schema: v.GenericSchema<unknown, Draft>,
+  schema: Type<Draft>,
   epochMs: number,
 ): Draft | null {
   const [row] = database.queryRows<{ json: string }>(
@@ -29,8 +30,8 @@ export function readPendingDraft<Draft>(
     [kind, epochMs],
   );
   if (!row) return null;
-  const result = v.safeParse(schema, JSON.parse(row.json));
-  return result.success ? result.output : null;
+  const result = schema.try(JSON.parse(row.json), STRIP_UNKNOWN_KEYS);
+  return result.ok ? result.value : null;
 }
 
 export function deletePendingDraft(database: SqlDatabase, kind: DraftKind): void {

@@ -1,5 +1,4 @@
-import { parseDateTime } from '@internationalized/date';
-
+import { MINUTE_MS } from '../../constants/time';
 import { formatCount, formatDistance, formatMilestoneName } from '../../i18n/formatCount';
 import { formatDate } from '../../i18n/formatDate';
 import type { Translator } from '../../i18n/translator';
@@ -30,9 +29,8 @@ function createOverflowNotification(
   lastNotification: UnzonedNotification,
   { t }: Translator,
 ): UnzonedNotification {
-  const dateTime = parseDateTime(`${lastNotification.date}T${lastNotification.time}`)
-    .add({ minutes: 1 })
-    .toString();
+  const wallClockMs = Date.parse(`${lastNotification.date}T${lastNotification.time}Z`);
+  const dateTime = new Date(wallClockMs + MINUTE_MS).toISOString();
   return {
     identifier: `${lastNotification.identifier}/overflow`,
     date: dateTime.slice(0, 10),
