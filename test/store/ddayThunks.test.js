@@ -42,9 +42,7 @@ describe('saveDDay', () => {
   test('an invalid draft throws and writes nothing', async () => {
     const { device, dispatch } = await createProcess();
 
-    expect(() => dispatch(saveDDay('exam', buildDDay({ date: '2027-02-30' })))).toThrow(
-      '2027-02-30',
-    );
+    expect(() => dispatch(saveDDay('exam', buildDDay({ date: '2027-02-30' })))).toThrow('at .date');
 
     expect(readStoredData(device).ddays).toEqual([]);
   });

@@ -11,7 +11,7 @@ const FAMILY_EMOJI = '👨‍👩‍👧‍👦';
 
 function listInvalidFields(schema, input) {
   const { issues = [] } = schema.try(input, STRIP_UNKNOWN_KEYS);
-  return issues.map(({ path }) => path.join('.'));
+  return issues.map(({ path }) => path[0]);
 }
 
 describe('ddayDraftSchema', () => {
