@@ -44,8 +44,10 @@ export const idSchema = createPatternSchema(/^[\w-]{1,64}$/);
 const hexColorSchema = createPatternSchema(/^#[0-9A-F]{6}$/);
 
 export const timestampSchema = createPatternSchema(
-  /^[\d-]{10}T\d\d:\d\d:\d\d(\.\d+)?(Z|[+-]\d\d:\d\d)$/,
+  /^[\d-]{10}[T ]\d\d:\d\d:\d\d(\.\d+)?(Z|[+-]\d\d:?\d\d)$/,
 )
+  // ECMAScript's date format requires the T and the offset's colon.
+  .map((text) => text.replace(' ', 'T').replace(/([+-]\d\d)(\d\d)$/, '$1:$2'))
   // Date.parse accepts February 30 as a day in March.
   .assert((text) => isSupportedDate(text.slice(0, 10)) && !Number.isNaN(Date.parse(text)))
   .map((text) => new Date(text).toISOString());

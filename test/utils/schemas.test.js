@@ -2,6 +2,7 @@ import {
   ddayDraftSchema,
   portableSettingsSchema,
   STRIP_UNKNOWN_KEYS,
+  timestampSchema,
   widgetDraftSchema,
 } from '../../src/utils/schemas';
 import { buildManifest } from '../support/backupArchives';
@@ -96,3 +97,10 @@ test.each([
 
   expect(listInvalidFields(widgetDraftSchema, draft)).toEqual([field]);
 });
+
+test.each(['2027-01-07 00:30:00Z', '2027-01-07T09:30:00+09:00', '2027-01-07T09:30:00+0900'])(
+  'timestampSchema converts %s to UTC',
+  (text) => {
+    expect(timestampSchema.parse(text)).toBe('2027-01-07T00:30:00.000Z');
+  },
+);
