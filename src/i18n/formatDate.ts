@@ -1,5 +1,6 @@
 import type { CalendarSystem, LocalDate, LocalTime, LunarDate } from '../types/date';
 import type { Language } from '../types/settings';
+import { normalizeMidnightHour } from '../utils/localDate';
 import { convertToLunarDate } from '../utils/lunarDate';
 import { memoizeByKey } from '../utils/memoize';
 import type { Translator } from './translator';
@@ -36,7 +37,8 @@ export function formatTime(
   format: 'time12' | 'time24' | 'hour12',
   language: Language,
 ): string {
-  return getFormatters(language)(format).format(Date.parse(`2000-01-01T${time}Z`));
+  const epochMs = Date.parse(`2000-01-01T${time}Z`);
+  return normalizeMidnightHour(getFormatters(language)(format).format(epochMs));
 }
 
 // Only the Chinese locales define `monthNames` and `dayNames`; the others use numbers.

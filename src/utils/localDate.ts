@@ -25,8 +25,13 @@ export function getLocalDate(epochMs: number, timeZone: string): LocalDate {
   return `${year}-${month}-${day}`;
 }
 
+/** Hermes on Android formats the hour after midnight as 24, whatever `hourCycle` requests. */
+export function normalizeMidnightHour(timeText: string): string {
+  return timeText.replace(/^24/, '00');
+}
+
 export function getLocalTime(epochMs: number, timeZone: string): LocalTime {
-  const text = getTimeFormatter(timeZone).format(epochMs);
+  const text = normalizeMidnightHour(getTimeFormatter(timeZone).format(epochMs));
   if (!/[ap]m/i.test(text)) return text;
   // iOS applies the user's 12-hour setting when the phone's locale is also en-GB.
   const [hour, minute] = text.split(/\D+/);
