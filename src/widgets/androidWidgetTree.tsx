@@ -10,6 +10,7 @@ import {
 } from 'react-native-android-widget';
 
 import { WIDGET_CORNER_RADIUS, WIDGET_PADDING, WIDGET_PROMPT_FONT_SIZE } from '../constants/widget';
+import { formatAccessibilityLabel } from '../services/widgets/widgetContent';
 import type { Rect } from '../types/geometry';
 import type { ColorScheme } from '../types/settings';
 import type { WidgetContent } from '../types/widget';
@@ -78,14 +79,14 @@ function renderTree(
   { content, imageUri, linkUri }: WidgetDrawing,
   colorScheme: ColorScheme,
 ): ReactElement {
-  const { layout, title, count } = content;
+  const { layout } = content;
   const { textColor, backgroundColor, backgroundOpacity } = content.colors[colorScheme];
   const image = imageUri !== null && layout.photoRect && renderImage(imageUri, layout.photoRect);
   return (
     <OverlapWidget
       clickAction="OPEN_URI"
       clickActionData={{ uri: linkUri }}
-      accessibilityLabel={count ? `${title}, ${count.spokenLabel}` : title}
+      accessibilityLabel={formatAccessibilityLabel(content)}
       style={{ ...layout.size, borderRadius: WIDGET_CORNER_RADIUS, overflow: 'hidden' }}
     >
       {layout.isTextOnPhoto && image}

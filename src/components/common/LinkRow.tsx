@@ -7,12 +7,19 @@ import { Touchable } from './Touchable';
 interface LinkRowProps extends RowTexts {
   onPress(): void;
   isDisabled?: boolean;
+  /** Defaults to the row's visible texts. */
+  accessibilityLabel?: string;
 }
 
-export function LinkRow({ onPress, isDisabled, ...texts }: LinkRowProps): ReactElement {
+export function LinkRow({
+  onPress,
+  isDisabled,
+  accessibilityLabel,
+  ...texts
+}: LinkRowProps): ReactElement {
   return (
     <Touchable
-      accessibilityLabel={formatRowLabel(texts)}
+      accessibilityLabel={accessibilityLabel ?? formatRowLabel(texts)}
       onPress={() => onPress()}
       disabled={isDisabled}
     >

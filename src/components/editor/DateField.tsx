@@ -4,10 +4,9 @@ import { useCountText } from '../../hooks/useCountText';
 import type { DDayForm } from '../../hooks/useDDayForm';
 import { useTranslator } from '../../hooks/useTranslator';
 import { formatDate, formatLunarDate } from '../../i18n/formatDate';
-import { Icon } from '../common/Icon';
-import { formatRowLabel, RowContent } from '../common/RowContent';
+import { LinkRow } from '../common/LinkRow';
+import { formatRowLabel } from '../common/RowContent';
 import { Section } from '../common/Section';
-import { Touchable } from '../common/Touchable';
 import { DatePickerCard } from '../picker/DatePickerCard';
 
 export function DateField({ form: { draft, changeDraft } }: { form: DDayForm }): ReactElement {
@@ -23,17 +22,13 @@ export function DateField({ form: { draft, changeDraft } }: { form: DDayForm }):
   return (
     <>
       <Section title={t('editor.date')}>
-        <Touchable
+        <LinkRow
+          {...texts}
+          iconName="calendar-outline"
+          value={count.label}
           accessibilityLabel={`${t('editor.date')}, ${formatRowLabel({ ...texts, value: count.spokenLabel })}`}
           onPress={() => setIsPickerOpen(true)}
-        >
-          <RowContent
-            {...texts}
-            iconName="calendar-outline"
-            value={count.label}
-            accessory={<Icon name="chevron-forward" size={18} />}
-          />
-        </Touchable>
+        />
       </Section>
       {isPickerOpen && (
         <DatePickerCard

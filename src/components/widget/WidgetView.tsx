@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { WIDGET_CORNER_RADIUS } from '../../constants/widget';
 import { useServices } from '../../contexts/ServicesContext';
+import { formatAccessibilityLabel } from '../../services/widgets/widgetContent';
 import { PALETTES } from '../../theme/colors';
 import type { ColorScheme } from '../../types/settings';
 import type { WidgetContent } from '../../types/widget';
@@ -28,7 +29,7 @@ export function WidgetView({
   textDrag,
 }: WidgetViewProps): ReactElement {
   const { platform } = useServices();
-  const { layout, photo, title, count } = content;
+  const { layout, photo } = content;
   const { textColor, backgroundColor, backgroundOpacity } = content.colors[colorScheme];
 
   const backgroundStyle = {
@@ -51,7 +52,7 @@ export function WidgetView({
       testID="widget-view"
       accessible
       accessibilityRole="image"
-      accessibilityLabel={count ? `${title}, ${count.spokenLabel}` : title}
+      accessibilityLabel={formatAccessibilityLabel(content)}
       style={[
         styles.widget,
         {

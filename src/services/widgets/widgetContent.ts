@@ -60,3 +60,7 @@ export function createWidgetContent(
     count: dday && formatCount(dday, settings, today, t),
   };
 }
+
+export function formatAccessibilityLabel({ title, count }: WidgetContent): string {
+  return count ? `${title}, ${count.spokenLabel}` : title;
+}
